@@ -1,0 +1,36 @@
+import type { Task } from '@/engine/tasks/task';
+
+import type { Clock } from './clock';
+
+const SLICE_DURATION_MS = 14;
+
+export interface TaskOptions {
+  readonly signal?: AbortSignal;
+  /** Called between slices with the progress in [0, 1]. */
+  readonly onProgress?: (progress: number) => void;
+}
+
+/** Uses a timer because promises and `setImmediate` do not let React Native handle input. */
+export function yieldToUi(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Runs `task` in time slices, the first after the current event. Rejects if `signal` aborts. */
+export async function runTaskInSlices<Result>(
+  task: Task<Result>,
+  clock: Clock,
+  { signal, onProgress }: TaskOptions = {},
+): Promise<Result> {
+  for (;;) {
+    await yieldToUi();
+    if (signal?.aborted) throw new Error('Task stopped because signal was aborted');
+
+    const deadlineMs = clock.getMonotonicMs() + SLICE_DURATION_MS;
+    let step = task.next();
+    while (!step.done && clock.getMonotonicMs() < deadlineMs) {
+      step = task.next();
+    }
+    if (step.done) return step.value;
+    onProgress?.(step.value);
+  }
+}

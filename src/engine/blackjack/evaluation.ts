@@ -21,7 +21,7 @@ export interface BlackjackInput {
   readonly unseen: RankCounts;
 }
 
-interface ChartAdvice {
+export interface ChartAdvice {
   /** The chart's action after its fallback, so always legal. */
   readonly chartAction: Action;
   /** The share of unseen cards that bust the hand. */
@@ -39,6 +39,11 @@ export interface ExactEvaluation extends ChartAdvice {
 export interface EstimatedEvaluation extends ChartAdvice {
   readonly kind: 'estimated';
   readonly reason: EstimateReason;
+  /** With `insufficientCards`: the exact figures that do not depend on the missing cards. */
+  readonly partial?: {
+    readonly actionEvs: ActionEvs;
+    readonly dealer: DealerDistribution;
+  };
 }
 
 export type BlackjackEvaluation = ExactEvaluation | EstimatedEvaluation;

@@ -1,0 +1,95 @@
+import type { Task } from '../../tasks/task';
+import type { Action } from '../actions';
+import type { ActionEvs } from '../evaluation';
+import { MAX_SPLIT_HANDS, type BlackjackRules } from '../rules';
+import { ACE_VALUE, getBestTotal, TEN_VALUE } from '../values';
+import { runInBatches } from './batching';
+import { getNoBlackjackChance, getStandReturn } from './dealer';
+import { canDoubleExhaust, canHitExhaust, canStandExhaust } from './exhaustion';
+import { getHitReturn, getOneCardReturn, type PlayMemo } from './play';
+import type { ShoeState } from './shoeState';
+import { calculateSplitEv } from './splitEv';
+import { canSplitExhaust } from './splitExhaustion';
+import type { Split } from './splitPlay';
+
+const SURRENDER_EV = -0.5;
+
+export interface Decision {
+  readonly rules: BlackjackRules;
+  /** The shoe with the hand removed. Some hole card in it must not make a blackjack. */
+  readonly shoe: ShoeState;
+  readonly hardTotal: number;
+  readonly hasAce: boolean;
+  readonly splitHandCount: number;
+  readonly actions: readonly Action[];
+  readonly plays: PlayMemo;
+}
+
+/** Whether early surrender puts the choice among `actions` at a time when the dealer may have a blackjack. */
+export function isDecisionBeforePeek(
+  rules: BlackjackRules,
+  upValue: number,
+  actions: readonly Action[],
+): boolean {
+  return (
+    rules.surrender === 'early' &&
+    actions.includes('surrender') &&
+    (upValue === ACE_VALUE || upValue === TEN_VALUE)
+  );
+}
+
+/** A dealer blackjack takes the initial bet only. */
+export function getEvBeforePeek(evAfterPeek: number, noBlackjackChance: number): number {
+  return noBlackjackChance * evAfterPeek - (1 - noBlackjackChance);
+}
+
+/** Given no dealer blackjack. Returns null if the cards might run out. */
+function getSingleHandEv(decision: Decision, action: 'hit' | 'stand' | 'double'): number | null {
+  const { shoe, hardTotal, hasAce, plays } = decision;
+  const noBlackjackChance = getNoBlackjackChance(shoe);
+  switch (action) {
+    case 'hit':
+      if (canHitExhaust(shoe, hardTotal, hasAce)) return null;
+      return getHitReturn(plays, shoe, hardTotal, hasAce) / noBlackjackChance - 1;
+    case 'stand':
+      if (canStandExhaust(shoe)) return null;
+      return getStandReturn(shoe, getBestTotal(hardTotal, hasAce)) / noBlackjackChance - 1;
+    case 'double':
+      if (canDoubleExhaust(shoe, hardTotal)) return null;
+      return 2 * (getOneCardReturn(shoe, hardTotal, hasAce) / noBlackjackChance - 1);
+  }
+}
+
+/** Given no dealer blackjack. Returns null if the cards might run out. */
+function* calculatePairEv(decision: Decision): Task<number | null> {
+  const pairValue = decision.hardTotal / 2;
+  const split: Split = {
+    shoe: decision.shoe,
+    pairValue,
+    das: decision.rules.das,
+    maxResplitCount: pairValue === ACE_VALUE ? 0 : MAX_SPLIT_HANDS - decision.splitHandCount - 1,
+    plays: new Map(),
+  };
+  return (yield* canSplitExhaust(split)) ? null : yield* calculateSplitEv(split);
+}
+
+/** Leaves out each action after which the cards might run out. */
+export function* calculateActionEvs(decision: Decision): Task<ActionEvs> {
+  const { rules, shoe, actions } = decision;
+  const isBeforePeek = isDecisionBeforePeek(rules, shoe.context.upValue, actions);
+  const actionEvs: Partial<Record<Action, number>> = {};
+  for (const action of actions) {
+    if (action === 'surrender') {
+      actionEvs.surrender = SURRENDER_EV;
+      continue;
+    }
+    const ev =
+      action === 'split'
+        ? yield* calculatePairEv(decision)
+        : yield* runInBatches(shoe.context, () => getSingleHandEv(decision, action));
+    if (ev !== null) {
+      actionEvs[action] = isBeforePeek ? getEvBeforePeek(ev, getNoBlackjackChance(shoe)) : ev;
+    }
+  }
+  return actionEvs;
+}

@@ -1,0 +1,92 @@
+import { ACE_VALUE, TEN_VALUE, type ValueCounts } from '../values';
+import { STEPS_PER_BATCH, type WorkBudget } from './batching';
+import { H17_FORMULAS, S17_FORMULAS, type DealerFormula } from './dealerFormulas.generated';
+
+/** Eight decks hold 32 cards of a rank, so each value's drawn count is one digit in base 33. */
+const KEY_BASE = 33;
+
+/** What drawing one card adds to `ShoeState.key`, indexed by value. */
+export const KEY_INCREMENTS: readonly number[] = Array.from({ length: 11 }, (_, value) =>
+  value === 0 ? 0 : KEY_BASE ** (value - 1),
+);
+
+/** What the states of one calculation share. No two tasks use the same context. */
+export interface SolverContext extends WorkBudget {
+  readonly upValue: number;
+  readonly h17: boolean;
+  /** The value of the hole card that makes a blackjack, or 0 if there is none. */
+  readonly blackjackValue: number;
+  readonly calculateDealerChances: DealerFormula;
+  readonly states: Map<number, ShoeState>;
+}
+
+/** The unseen cards at one point of a hand. The hole card is always among them. */
+export interface ShoeState {
+  readonly context: SolverContext;
+  /** Identifies the multiset of cards drawn since the context's first state. */
+  readonly key: number;
+  readonly counts: ValueCounts;
+  readonly cardCount: number;
+  /** The sum of the cards' values, with aces as 1. */
+  readonly pointCount: number;
+  /** P(the dealer stands on 17 + index, without a blackjack), filled on demand from 21 down. */
+  readonly dealerChances: number[];
+  minKnownDealerTotal: number;
+}
+
+function createState(
+  context: SolverContext,
+  key: number,
+  counts: ValueCounts,
+  cardCount: number,
+  pointCount: number,
+): ShoeState {
+  const dealerChances = [0, 0, 0, 0, 0];
+  return { context, key, counts, cardCount, pointCount, dealerChances, minKnownDealerTotal: 22 };
+}
+
+export function createShoeState(counts: ValueCounts, upValue: number, h17: boolean): ShoeState {
+  const context: SolverContext = {
+    upValue,
+    h17,
+    blackjackValue: upValue === ACE_VALUE || upValue === TEN_VALUE ? 11 - upValue : 0,
+    calculateDealerChances: (h17 ? H17_FORMULAS : S17_FORMULAS)[upValue - 1],
+    states: new Map(),
+    remainingSteps: STEPS_PER_BATCH,
+  };
+  let cardCount = 0;
+  let pointCount = 0;
+  for (let value = ACE_VALUE; value <= TEN_VALUE; value++) {
+    cardCount += counts[value];
+    pointCount += counts[value] * value;
+  }
+  return createState(context, 0, counts, cardCount, pointCount);
+}
+
+/** Returns the same state for the same cards in any order, so that its dealer chances are reused. */
+export function drawCard(shoe: ShoeState, value: number): ShoeState {
+  const { context } = shoe;
+  const key = shoe.key + KEY_INCREMENTS[value];
+  let state = context.states.get(key);
+  if (state === undefined) {
+    const counts = shoe.counts.slice();
+    counts[value] -= 1;
+    state = createState(context, key, counts, shoe.cardCount - 1, shoe.pointCount - value);
+    context.states.set(key, state);
+  }
+  return state;
+}
+
+/** The mean of `getResult` over the next card, where a value above `maxValue` counts as 0. */
+export function averageOverDraws(
+  shoe: ShoeState,
+  maxValue: number,
+  getResult: (nextShoe: ShoeState, value: number) => number,
+): number {
+  let sum = 0;
+  for (let value = ACE_VALUE; value <= maxValue && value <= TEN_VALUE; value++) {
+    const count = shoe.counts[value];
+    if (count > 0) sum += count * getResult(drawCard(shoe, value), value);
+  }
+  return sum / shoe.cardCount;
+}

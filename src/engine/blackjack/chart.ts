@@ -13,7 +13,7 @@ export const CHART_ROWS: Readonly<Record<ChartSection, readonly number[]>> = {
   pairs: CHART_UP_VALUES,
 };
 
-const ACTION_CODES: Readonly<Record<Action, string>> = {
+export const ACTION_CODES: Readonly<Record<Action, string>> = {
   hit: 'H',
   stand: 'S',
   double: 'D',

@@ -1,0 +1,54 @@
+import type { CellKey } from '../blackjack/chartCell';
+
+export const DRILL_KINDS = [
+  'countdeck',
+  'pairs',
+  'chartquiz',
+  'truecount',
+  'indexplays',
+  'recall',
+  'equityguess',
+] as const;
+export type DrillKind = (typeof DRILL_KINDS)[number];
+
+export const DRILL_NAMES: Readonly<Record<DrillKind, string>> = {
+  countdeck: 'Count a deck',
+  pairs: 'Pairs count',
+  chartquiz: 'Chart quiz',
+  truecount: 'True count',
+  indexplays: 'Index plays',
+  recall: 'Card recall',
+  equityguess: 'Guess the equity',
+};
+
+/** One graded question, as display text, so that one view can list the answers of every drill. */
+export interface DrillAnswer {
+  readonly prompt: string;
+  readonly given: string;
+  readonly expected: string;
+  readonly isCorrect: boolean;
+  /** The basic-strategy cell that the question tested, if any. */
+  readonly cellKey: CellKey | null;
+  readonly evLoss: number | null;
+}
+
+export interface DrillTotals {
+  readonly kind: DrillKind;
+  /** Seconds per flash, or 0 when the user set the pace. */
+  readonly speedSec: number;
+  /** The number of questions asked. */
+  readonly items: number;
+  readonly correctCount: number;
+  /** The final count of a count drill; null in other drills. */
+  readonly enteredCount: number | null;
+  readonly actualCount: number | null;
+  /** Excludes paused time. */
+  readonly durationMs: number;
+  /** The span in Card recall, the mean error in points in Guess the equity; otherwise null. */
+  readonly score: number | null;
+}
+
+export interface DrillResult extends DrillTotals {
+  /** One per question, so `answers.length` is `items`. */
+  readonly answers: readonly DrillAnswer[];
+}

@@ -1,0 +1,10 @@
+import { pickInteger, type RandomSource } from './random';
+
+export const RECORD_ID_PATTERN = /^[0-9a-z]{9}-[0-9a-z]{6}$/;
+
+/** Ids sort as text in the order of `epochMs`. */
+export function createRecordId(epochMs: number, random: RandomSource): string {
+  const timePart = Math.floor(epochMs).toString(36).padStart(9, '0');
+  const randomPart = pickInteger(random, 0, 36 ** 6 - 1).toString(36);
+  return `${timePart}-${randomPart.padStart(6, '0')}`;
+}

@@ -1,0 +1,74 @@
+import * as z from 'zod/mini';
+
+import { formatCardCodes, parseSuitedCardCodes } from '@/engine/cards/card';
+import { DECK_VARIANTS } from '@/engine/cards/deck';
+import { MAX_SEATS, MIN_SEATS } from '@/engine/holdem/equity';
+import { SESSION_LIMITS } from '@/engine/session/session';
+import { createShoeState } from '@/engine/session/sessionState';
+import type { SavedEquity } from '@/engine/session/step';
+
+const EQUITY_SUM_TOLERANCE = 1e-6;
+
+const fractionSchema = z.number().check(z.gte(0), z.lte(1 + EQUITY_SUM_TOLERANCE));
+
+const seatRecordSchema = z.object({
+  cards: z.nullable(z.string().check(z.length(4))),
+  range: z.string().check(z.regex(/^([2-9TJQKA]{2}[so]?( |$)){0,169}$/)),
+  win: fractionSchema,
+  tie: fractionSchema,
+});
+
+export const holdemRecordSchema = z.object({
+  variant: z.enum(DECK_VARIANTS),
+  seats: z.array(seatRecordSchema).check(z.minLength(MIN_SEATS), z.maxLength(MAX_SEATS)),
+  board: z.string().check(z.regex(/^(|(..){3,5})$/)),
+  dead: z.string(),
+  iterations: z.number().check(z.gte(1)),
+  exact: z.boolean(),
+  margin: fractionSchema,
+  note: z.string().check(z.maxLength(SESSION_LIMITS.handNoteLength)),
+});
+
+type HoldemRecord = z.infer<typeof holdemRecordSchema>;
+
+export function encodeHoldemHand(hand: SavedEquity): HoldemRecord {
+  const { perSeat, iterations, exact, margin } = hand.result;
+  return {
+    variant: hand.variant,
+    seats: hand.seats.map((seat, seatIndex) => ({
+      cards: seat.cards && formatCardCodes(seat.cards),
+      range: seat.cards ? '' : seat.range.join(' '),
+      win: perSeat[seatIndex].win,
+      tie: perSeat[seatIndex].tie,
+    })),
+    board: formatCardCodes(hand.board),
+    dead: formatCardCodes(hand.dead),
+    iterations,
+    exact,
+    margin,
+    note: hand.note,
+  };
+}
+
+/** Throws if the deal or its result is impossible. */
+export function decodeHoldemHand(record: HoldemRecord): SavedEquity {
+  const { variant, iterations, exact, margin, note } = record;
+  const seats = record.seats.map((seat) => ({
+    cards: seat.cards === null ? null : parseSuitedCardCodes(seat.cards),
+    range: seat.range ? seat.range.split(' ') : [],
+  }));
+  const board = parseSuitedCardCodes(record.board);
+  const dead = parseSuitedCardCodes(record.dead);
+  createShoeState({ decks: 1, variant }, [
+    ...seats.flatMap((seat) => seat.cards ?? []),
+    ...board,
+    ...dead,
+  ]);
+
+  const perSeat = record.seats.map(({ win, tie }) => ({ win, tie, equity: win + tie }));
+  const equitySum = perSeat.reduce((sum, seat) => sum + seat.equity, 0);
+  if (Math.abs(equitySum - 1) > EQUITY_SUM_TOLERANCE) {
+    throw new RangeError(`equitySum must be 1, received ${equitySum}`);
+  }
+  return { variant, seats, board, dead, result: { perSeat, iterations, exact, margin }, note };
+}

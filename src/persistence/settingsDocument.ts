@@ -1,0 +1,64 @@
+import * as z from 'zod/mini';
+
+import { SIX_DECK_PRESET } from '@/engine/presets/preset';
+
+import { openDocument } from './document';
+import type { OrderedStorage } from './orderedStorage';
+
+/** Seconds per card. */
+export const DRILL_SPEED_RANGE = { min: 0.3, max: 3, step: 0.1 } as const;
+
+const settingsSchema = z.object({
+  defaultPresetId: z.string(),
+  haptics: z.boolean(),
+  drillSpeed: z.number().check(z.gte(DRILL_SPEED_RANGE.min), z.lte(DRILL_SPEED_RANGE.max)),
+  showTrueCount: z.boolean(),
+});
+
+export type Settings = Readonly<z.infer<typeof settingsSchema>>;
+
+export const INITIAL_SETTINGS: Settings = {
+  defaultPresetId: SIX_DECK_PRESET.id,
+  haptics: true,
+  drillSpeed: 1,
+  showTrueCount: false,
+};
+
+export interface ParsedSettings {
+  readonly validFields: Partial<Settings>;
+  readonly invalidFieldCount: number;
+}
+
+export interface SettingsDocument {
+  /** The settings as they were when the document was opened. */
+  readonly settings: Settings;
+  readonly unreadableCount: number;
+  saveChanges(changes: Partial<Settings>): Promise<boolean>;
+}
+
+/** Validates field by field, so that one invalid setting costs only itself. */
+export function parseSettingsFields(fields: Readonly<Record<string, unknown>>): ParsedSettings {
+  const presentEntries = Object.entries(settingsSchema.shape).filter(([name]) => name in fields);
+  const validEntries = presentEntries
+    .filter(([name, schema]) => schema.safeParse(fields[name]).success)
+    .map(([name]) => [name, fields[name]]);
+  return {
+    validFields: Object.fromEntries(validEntries),
+    invalidFieldCount: presentEntries.length - validEntries.length,
+  };
+}
+
+/** An invalid field stays in storage until the user changes that setting. */
+export async function openSettingsDocument(storage: OrderedStorage): Promise<SettingsDocument> {
+  const document = await openDocument(storage, 'settings', z.record(z.string(), z.unknown()));
+  let storedFields: Record<string, unknown> = Object.assign({}, ...document.values);
+  const { validFields, invalidFieldCount } = parseSettingsFields(storedFields);
+  return {
+    settings: { ...INITIAL_SETTINGS, ...validFields },
+    unreadableCount: document.unreadableCount + invalidFieldCount,
+    saveChanges(changes) {
+      storedFields = { ...INITIAL_SETTINGS, ...storedFields, ...changes };
+      return document.saveValue(storedFields);
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import type { RandomSource } from '@/engine/random/random';
+
+import type { BlackjackServices } from './blackjackServices';
+import type { Clock } from './clock';
+import type { Haptics } from './haptics';
+import type { KeyValueStorage } from './storage';
+
+/** Everything that an entry point hands to the app. */
+export interface Services extends BlackjackServices {
+  readonly storage: KeyValueStorage;
+  readonly clock: Clock;
+  readonly random: RandomSource;
+  readonly haptics: Haptics;
+}

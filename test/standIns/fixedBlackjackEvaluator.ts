@@ -1,0 +1,6 @@
+import type { BlackjackEvaluation } from '@/engine/blackjack/evaluation';
+import type { BlackjackEvaluator } from '@/services/blackjackEvaluator';
+
+export function createFixedBlackjackEvaluator(result: BlackjackEvaluation): BlackjackEvaluator {
+  return { evaluate: () => result, evaluateInBackground: async () => result };
+}

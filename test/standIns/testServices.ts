@@ -1,0 +1,18 @@
+import { createSeededRandom } from '@/engine/random/random';
+import { createBlackjackServices } from '@/services/blackjackServices';
+import { systemClock } from '@/services/clock';
+import type { Services } from '@/services/services';
+
+import { createMemoryStorage } from './memoryStorage';
+
+/** The real engines on empty in-memory storage, with seeded randomness. */
+export function createTestServices(overrides: Partial<Services> = {}): Services {
+  return {
+    storage: createMemoryStorage(),
+    clock: systemClock,
+    random: createSeededRandom(1),
+    haptics: { playTap: () => undefined },
+    ...createBlackjackServices(systemClock),
+    ...overrides,
+  };
+}

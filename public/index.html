@@ -1,0 +1,38 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      html {
+        color-scheme: dark;
+        background: #120607;
+      }
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+      }
+      #root {
+        display: flex;
+        flex: 1;
+      }
+      :focus-visible {
+        outline: 2px solid #f0c75e;
+        outline-offset: 1px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Cutcard needs JavaScript.</noscript>
+    <div id="root" role="main"></div>
+  </body>
+</html>

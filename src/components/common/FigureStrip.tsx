@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { styled, XStack } from 'tamagui';
+
+import { LINE_HEIGHT, SPACE } from '@/theme/metrics';
+import type { ColorName } from '@/theme/palette';
+
+import { Glyph } from './Glyph';
+import { Touchable } from './Touchable';
+import { FigureText, LabelText } from './Typography';
+
+/** A row of `Figure`s. */
+export const FigureStrip = styled(XStack, {
+  borderRadius: '$md',
+  borderWidth: 1,
+  borderColor: '$border',
+  backgroundColor: '$sheet',
+  flexWrap: 'wrap',
+});
+
+interface FigureProps {
+  readonly label: string;
+  /** Replaces an abbreviated `label` for screen readers. */
+  readonly spokenLabel?: string;
+  /** Null hides the value. */
+  readonly value: string | null;
+  readonly color?: ColorName;
+  readonly onPress?: () => void;
+}
+
+export function getSignColor(value: number): ColorName {
+  if (value === 0) return 'neutral';
+  return value > 0 ? 'positive' : 'negative';
+}
+
+export function Figure({
+  label,
+  spokenLabel = label,
+  value,
+  color = 'text',
+  onPress,
+}: FigureProps): ReactNode {
+  const description = `${spokenLabel}: ${value ?? 'hidden'}`;
+  const content = (
+    <>
+      <LabelText textAlign="center" letterSpacing={0.3}>
+        {label}
+      </LabelText>
+      {value === null ? (
+        <View style={styles.hiddenValue}>
+          <Glyph name={onPress ? 'eye' : 'eye-off'} color={onPress ? 'gold' : 'muted'} />
+        </View>
+      ) : (
+        <FigureText size="xl" color={`$${color}`}>
+          {value}
+        </FigureText>
+      )}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable aria-label={description} onPress={onPress} style={styles.figure}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={description} style={styles.figure}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: {
+    flexGrow: 1,
+    minWidth: 64,
+    alignItems: 'center',
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xs,
+    paddingHorizontal: 2,
+  },
+  hiddenValue: { height: LINE_HEIGHT.xl, justifyContent: 'center' },
+});

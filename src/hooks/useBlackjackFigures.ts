@@ -1,0 +1,41 @@
+import { useIsFocused } from 'expo-router';
+
+import type { StrategyChart } from '@/engine/blackjack/chart';
+import type { BlackjackEvaluation, BlackjackInput } from '@/engine/blackjack/evaluation';
+import type { BlackjackRules } from '@/engine/blackjack/rules';
+
+import { useCalculation, type Calculation } from './useCalculation';
+import { useServices } from './useServices';
+
+/** Evaluates `input` in time slices. Returns null until that is done, and for a null `input`. */
+export function useBlackjackEvaluation(
+  input: BlackjackInput | null,
+  timeLimitMs?: number,
+): BlackjackEvaluation | null {
+  const { blackjackEvaluator } = useServices();
+  return useCalculation(
+    input && JSON.stringify(input),
+    async ({ signal }) =>
+      input && blackjackEvaluator.evaluateInBackground(input, { signal, timeLimitMs }),
+  ).result;
+}
+
+export function useStrategyChart(rules: BlackjackRules): Calculation<StrategyChart> {
+  const { strategyProvider } = useServices();
+  const cachedChart = strategyProvider.getCachedChart(rules);
+  const calculation = useCalculation(cachedChart ? null : JSON.stringify(rules), (options) =>
+    strategyProvider.loadChart(rules, options),
+  );
+  return cachedChart ? { result: cachedChart, progress: 1 } : calculation;
+}
+
+/** A fraction of the initial bet. Null until it is derived. */
+export function useHouseEdge(rules: BlackjackRules): number | null {
+  const { strategyProvider } = useServices();
+  const cachedEdge = strategyProvider.getCachedHouseEdge(rules);
+  const shouldDerive = useIsFocused() && cachedEdge === null;
+  const { result } = useCalculation(shouldDerive ? JSON.stringify(rules) : null, ({ signal }) =>
+    strategyProvider.loadHouseEdge(rules, { signal }),
+  );
+  return cachedEdge ?? result;
+}

@@ -1,3 +1,11 @@
+const UNCOMPILED_PACKAGE_PREFIXES = [
+  '@?react-native',
+  '@?expo',
+  '@?tamagui',
+  '@rn-primitives',
+  'standard-navigation',
+];
+
 const sharedOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/build'],
@@ -5,7 +13,23 @@ const sharedOptions = {
 
 function createBabelTransform(platform) {
   const caller = { name: 'metro', bundler: 'metro', platform };
-  return { '\\.[cm]?[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], caller }] };
+  return { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], caller }] };
+}
+
+function createScreenProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    transform: createBabelTransform(platform),
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNCOMPILED_PACKAGE_PREFIXES.join('|')}))`,
+      '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+    ],
+  };
 }
 
 module.exports = {
@@ -18,5 +42,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       transform: createBabelTransform('ios'),
     },
+    createScreenProject('ios'),
+    createScreenProject('android'),
   ],
 };

@@ -1,0 +1,1 @@
+export { PresetListScreen as default } from '@/components/presets/PresetListScreen';

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { SummaryScreen } from '@/components/practice/SummaryScreen';
+
+export default function SummaryRoute(): ReactNode {
+  const { sessionId } = useLocalSearchParams<{ sessionId: string }>();
+  return <SummaryScreen sessionId={sessionId} />;
+}

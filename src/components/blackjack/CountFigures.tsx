@@ -1,0 +1,36 @@
+import { useState, type ReactNode } from 'react';
+
+import { Figure, getSignColor } from '@/components/common/FigureStrip';
+import { getShoeTrueCount, type ShoeState } from '@/engine/session/sessionState';
+import { formatSigned, formatTrueCount } from '@/engine/text/numbers';
+import { usePreferences } from '@/hooks/useStores';
+
+interface CountFiguresProps {
+  readonly shoe: ShoeState;
+  readonly isCountHidden: boolean;
+}
+
+/** The running count, and the true count that a tap reveals. They go inside a FigureStrip. */
+export function CountFigures({ shoe, isCountHidden }: CountFiguresProps): ReactNode {
+  const showTrueCount = usePreferences((state) => state.showTrueCount);
+  const [isRevealed, setIsRevealed] = useState(showTrueCount);
+  const trueCount = isRevealed && !isCountHidden ? getShoeTrueCount(shoe) : null;
+
+  return (
+    <>
+      <Figure
+        label="Running"
+        spokenLabel="Running count"
+        value={isCountHidden ? null : formatSigned(shoe.runningCount)}
+        color={getSignColor(shoe.runningCount)}
+      />
+      <Figure
+        label="True"
+        spokenLabel="True count"
+        value={trueCount === null ? null : formatTrueCount(trueCount)}
+        color={getSignColor(trueCount ?? 0)}
+        onPress={isCountHidden ? undefined : () => setIsRevealed(!isRevealed)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { XStack } from 'tamagui';
+
+import { Button } from '@/components/common/Button';
+import { useActiveSession } from '@/hooks/useStores';
+
+export function UndoButton(): ReactNode {
+  const undoStep = useActiveSession((state) => state.undoStep);
+  const canUndo = useActiveSession((state) => Boolean(state.active?.state.stepCount));
+  return (
+    <Button
+      label="Undo"
+      glyph="rotate-ccw"
+      isCompact
+      isFlexible
+      disabled={!canUndo}
+      onPress={undoStep}
+    />
+  );
+}
+
+interface HandControlsProps {
+  readonly canCheck: boolean;
+  onCheck(): void;
+  onStartHand(): void;
+}
+
+export function HandControls({ canCheck, onCheck, onStartHand }: HandControlsProps): ReactNode {
+  return (
+    <XStack gap={6}>
+      <UndoButton />
+      <Button
+        label="Check"
+        glyph="check-square"
+        isCompact
+        isFlexible
+        disabled={!canCheck}
+        onPress={onCheck}
+      />
+      <Button label="New hand" variant="primary" isCompact isFlexible onPress={onStartHand} />
+    </XStack>
+  );
+}

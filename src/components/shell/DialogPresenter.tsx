@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { YStack } from 'tamagui';
+
+import { Button } from '@/components/common/Button';
+import { Overlay } from '@/components/common/Overlay';
+import { Panel } from '@/components/common/Panel';
+import { BodyText, TitleText } from '@/components/common/Typography';
+import { useOverlays } from '@/hooks/useStores';
+import { SPACE } from '@/theme/metrics';
+import { palette } from '@/theme/palette';
+
+export function DialogPresenter(): ReactNode {
+  const dialog = useOverlays((state) => state.dialog);
+  const closeDialog = useOverlays((state) => state.closeDialog);
+  if (!dialog) return null;
+
+  return (
+    <Overlay role="alertdialog" label={dialog.title} isOpen onDismiss={closeDialog}>
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.content}>
+        <Panel
+          width="100%"
+          maxWidth={400}
+          padding="$gutter"
+          borderColor="$goldBorder"
+          backgroundColor="$sheet"
+        >
+          <TitleText>{dialog.title}</TitleText>
+          <BodyText color="$secondary">{dialog.message}</BodyText>
+          <YStack gap="$sm" marginTop="$xs">
+            {dialog.choices.map((choice) => (
+              <Button
+                key={choice.label}
+                label={choice.label}
+                variant={choice.variant}
+                onPress={() => {
+                  closeDialog();
+                  choice.onPress();
+                }}
+              />
+            ))}
+            <Button label={dialog.cancelLabel ?? 'Cancel'} variant="plain" onPress={closeDialog} />
+          </YStack>
+        </Panel>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: palette.scrim },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: SPACE.xxxl,
+  },
+});

@@ -2,10 +2,14 @@ import { readFileSync } from 'node:fs';
 
 import { answerFile as answerBlackjackFile } from './blackjack';
 import { answerFile as answerChartFile } from './chart';
+import { answerFile as answerHoldemFile } from './holdem';
+import { answerFile as answerRangeFile } from './range';
 
 const HANDLERS = new Map<string, (content: unknown) => Promise<unknown[]>>([
   ['blackjack', answerBlackjackFile],
   ['chart', answerChartFile],
+  ['holdem', answerHoldemFile],
+  ['range', answerRangeFile],
 ]);
 
 async function printAnswers([kind, filePath]: readonly string[]): Promise<void> {

@@ -1,0 +1,13 @@
+/** The binomial coefficient: the number of ways to choose `size` of `itemCount` items. */
+export function countSubsets(itemCount: number, size: number): number {
+  if (size > itemCount) return 0;
+  let count = 1;
+  for (let chosen = 0; chosen < size; chosen++) {
+    count = (count * (itemCount - chosen)) / (chosen + 1);
+  }
+  return count;
+}
+
+export function sumValues(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}

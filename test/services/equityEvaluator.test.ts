@@ -1,0 +1,55 @@
+import { createEquityEvaluator } from '@/services/equityEvaluator';
+
+import { buildInput } from '../engine/holdem/inputs';
+
+const PREFLOP = buildInput(['AsAh', 'KsKh']);
+
+/** Each reading of the clock advances it by 2 ms. */
+function createEvaluator() {
+  let timeMs = 0;
+  return createEquityEvaluator({ getEpochMs: () => 0, getMonotonicMs: () => (timeMs += 2) });
+}
+
+test('uses the default method when none is given', async () => {
+  const { result } = await createEvaluator().evaluate(PREFLOP);
+  expect(result).toMatchObject({ iterations: 20_000, exact: false });
+});
+
+test('uses the requested method', async () => {
+  const { result } = await createEvaluator().evaluate(PREFLOP, { method: 'exact' });
+  expect(result.perSeat[0].equity).toBeCloseTo(0.82637, 5);
+});
+
+test('samples when exact is requested but not offered', async () => {
+  const { result } = await createEvaluator().evaluate(buildInput(['30%', '30%']), {
+    method: 'exact',
+  });
+  expect(result.exact).toBe(false);
+});
+
+test('reports progress between slices', async () => {
+  const onProgress = jest.fn();
+  await createEvaluator().evaluate(PREFLOP, { onProgress });
+  expect(onProgress.mock.calls.length).toBeGreaterThan(2);
+});
+
+test('stops at the first slice after an abort', async () => {
+  const controller = new AbortController();
+  const onProgress = jest.fn(() => controller.abort());
+  const evaluation = createEvaluator().evaluate(PREFLOP, { signal: controller.signal, onProgress });
+  await expect(evaluation).rejects.toThrow('aborted');
+  expect(onProgress).toHaveBeenCalledTimes(1);
+});
+
+test('rejects an input with a duplicate card', async () => {
+  await expect(createEvaluator().evaluate(buildInput(['AsAh', 'AsKh']))).rejects.toThrow(
+    'duplicateCard',
+  );
+});
+
+test('evaluates every next card', async () => {
+  const { cards } = await createEvaluator().evaluateNextCards(
+    buildInput(['AsAh', 'KsKh'], { board: 'Qs8d4c2h' }),
+  );
+  expect(cards).toHaveLength(44);
+});

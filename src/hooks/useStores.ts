@@ -2,10 +2,12 @@ import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
 import type { ActiveSessionState } from '@/stores/activeSessionStore';
+import type { CalculatorState } from '@/stores/calculatorStore';
 import type { HistoryState } from '@/stores/historyStore';
 import type { OverlayState } from '@/stores/overlayStore';
 import type { PreferenceState } from '@/stores/preferenceStore';
 import type { PresetState } from '@/stores/presetStore';
+import type { RangeState } from '@/stores/rangeStore';
 import type { Stores } from '@/stores/stores';
 import type { ToastState } from '@/stores/toastStore';
 
@@ -19,6 +21,10 @@ export function useStores(): Stores {
 
 export function useActiveSession<Value>(select: (state: ActiveSessionState) => Value): Value {
   return useStore(useStores().activeSession, select);
+}
+
+export function useCalculator<Value>(select: (state: CalculatorState) => Value): Value {
+  return useStore(useStores().calculator, select);
 }
 
 export function useHistory<Value>(select: (state: HistoryState) => Value): Value {
@@ -35,6 +41,10 @@ export function usePreferences<Value>(select: (state: PreferenceState) => Value)
 
 export function usePresets<Value>(select: (state: PresetState) => Value): Value {
   return useStore(useStores().presets, select);
+}
+
+export function useRanges<Value>(select: (state: RangeState) => Value): Value {
+  return useStore(useStores().ranges, select);
 }
 
 export function useToasts<Value>(select: (state: ToastState) => Value): Value {

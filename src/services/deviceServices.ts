@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createBlackjackServices } from './blackjackServices';
 import { systemClock } from './clock';
+import { createEquityEvaluator } from './equityEvaluator';
 import { deviceHaptics } from './haptics';
 import type { Services } from './services';
 
@@ -11,6 +12,7 @@ export function createDeviceServices(): Services {
     clock: systemClock,
     random: Math.random,
     haptics: deviceHaptics,
+    equityEvaluator: createEquityEvaluator(systemClock),
     ...createBlackjackServices(systemClock),
   };
 }

@@ -2,6 +2,7 @@ import type { RandomSource } from '@/engine/random/random';
 
 import type { BlackjackServices } from './blackjackServices';
 import type { Clock } from './clock';
+import type { EquityEvaluator } from './equityEvaluator';
 import type { Haptics } from './haptics';
 import type { KeyValueStorage } from './storage';
 
@@ -11,4 +12,5 @@ export interface Services extends BlackjackServices {
   readonly clock: Clock;
   readonly random: RandomSource;
   readonly haptics: Haptics;
+  readonly equityEvaluator: EquityEvaluator;
 }

@@ -4,10 +4,12 @@ import { openAppData, type AppData } from '@/persistence/appData';
 import type { Services } from '@/services/services';
 
 import { createActiveSessionStore, type ActiveSessionState } from './activeSessionStore';
+import { createCalculatorStore, type CalculatorState } from './calculatorStore';
 import { createHistoryStore, type HistoryState } from './historyStore';
 import { createOverlayStore, type OverlayState } from './overlayStore';
 import { createPreferenceStore, type PreferenceState } from './preferenceStore';
 import { createPresetStore, type PresetState } from './presetStore';
+import { createRangeStore, type RangeState } from './rangeStore';
 import { createToastStore, type ToastState } from './toastStore';
 
 export interface Stores {
@@ -18,6 +20,8 @@ export interface Stores {
   readonly presets: StoreApi<PresetState>;
   readonly history: StoreApi<HistoryState>;
   readonly activeSession: StoreApi<ActiveSessionState>;
+  readonly ranges: StoreApi<RangeState>;
+  readonly calculator: StoreApi<CalculatorState>;
 }
 
 export async function openStores(services: Services): Promise<Stores> {
@@ -41,5 +45,7 @@ export async function openStores(services: Services): Promise<Stores> {
     presets: createPresetStore(data.presets, preferences),
     history,
     activeSession,
+    ranges: createRangeStore(data.storage, toasts),
+    calculator: createCalculatorStore(),
   };
 }

@@ -1,6 +1,7 @@
 import { createSeededRandom } from '@/engine/random/random';
 import { createBlackjackServices } from '@/services/blackjackServices';
 import { systemClock } from '@/services/clock';
+import { createEquityEvaluator } from '@/services/equityEvaluator';
 import type { Services } from '@/services/services';
 
 import { createMemoryStorage } from './memoryStorage';
@@ -12,6 +13,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     clock: systemClock,
     random: createSeededRandom(1),
     haptics: { playTap: () => undefined },
+    equityEvaluator: createEquityEvaluator(systemClock),
     ...createBlackjackServices(systemClock),
     ...overrides,
   };

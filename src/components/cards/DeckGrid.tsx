@@ -64,6 +64,7 @@ export const deckGridStyles = StyleSheet.create({
     borderRadius: 4,
     backgroundColor: palette.cardPaper,
   },
+  usedCell: { backgroundColor: palette.track },
 });
 
 const styles = StyleSheet.create({

@@ -10,6 +10,8 @@ import { SupplyKey } from './SupplyKey';
 
 interface ExactCardKeypadProps {
   isCardExhausted(card: SuitedCard): boolean;
+  /** A card in use is greyed out but stays enabled. */
+  isCardInUse?(card: SuitedCard): boolean;
   /** Also called for an exhausted card. */
   onPressCard(card: SuitedCard): void;
 }
@@ -17,6 +19,7 @@ interface ExactCardKeypadProps {
 interface CardKeyProps extends Pick<ExactCardKeypadProps, 'onPressCard'> {
   readonly card: SuitedCard;
   readonly isExhausted: boolean;
+  readonly isInUse?: boolean;
 }
 
 /** On a hardware keyboard, a rank key followed by a suit key enters a card. */
@@ -32,26 +35,35 @@ export function useTypedCard(onCard: (card: SuitedCard) => void): void {
   });
 }
 
-const CardKey = memo(function CardKey({ card, isExhausted, onPressCard }: CardKeyProps) {
+const CardKey = memo(function CardKey({ card, isExhausted, isInUse, onPressCard }: CardKeyProps) {
   return (
     <SupplyKey
-      label={describeCard(card)}
+      label={isInUse ? `${describeCard(card)}, in use` : describeCard(card)}
       isExhausted={isExhausted}
       onPress={() => onPressCard(card)}
-      style={deckGridStyles.cell}
+      style={[deckGridStyles.cell, isInUse && deckGridStyles.usedCell]}
     >
-      <DeckCellIndex card={card} />
+      <DeckCellIndex card={card} color={isInUse ? 'neutral' : undefined} />
     </SupplyKey>
   );
 });
 
-export function ExactCardKeypad({ isCardExhausted, onPressCard }: ExactCardKeypadProps): ReactNode {
+export function ExactCardKeypad({
+  isCardExhausted,
+  isCardInUse,
+  onPressCard,
+}: ExactCardKeypadProps): ReactNode {
   useTypedCard(onPressCard);
   return (
     <DeckGrid
       label="Card keypad"
       renderCell={(card) => (
-        <CardKey card={card} isExhausted={isCardExhausted(card)} onPressCard={onPressCard} />
+        <CardKey
+          card={card}
+          isExhausted={isCardExhausted(card)}
+          isInUse={isCardInUse?.(card)}
+          onPressCard={onPressCard}
+        />
       )}
     />
   );

@@ -17,7 +17,7 @@ import { palette } from '@/theme/palette';
 
 const MIN_TALL_WINDOW_HEIGHT = 760;
 
-interface SlotProps {
+interface HandSlotProps {
   readonly label: string;
   readonly cards: readonly Card[];
   readonly cardWidth: number;
@@ -27,7 +27,7 @@ interface SlotProps {
   onPress(): void;
 }
 
-function Slot({
+export function HandSlot({
   label,
   cards,
   cardWidth,
@@ -35,7 +35,7 @@ function Slot({
   isSelected,
   isWide,
   onPress,
-}: SlotProps): ReactNode {
+}: HandSlotProps): ReactNode {
   return (
     <Touchable
       role="radio"
@@ -80,14 +80,14 @@ export function HandSlots({ hand, recipient, onSelectRecipient }: HandSlotsProps
   const cardWidth = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? 52 : 42;
   const isCrowded = cards.length + Number(awaitsCard) > 3;
 
-  function getSelectionProps(slot: CardRecipient): Pick<SlotProps, 'isSelected' | 'onPress'> {
+  function getSelectionProps(slot: CardRecipient): Pick<HandSlotProps, 'isSelected' | 'onPress'> {
     return { isSelected: recipient === slot, onPress: () => onSelectRecipient(slot) };
   }
 
   return (
     <YStack flexGrow={1} justifyContent="center">
       <XStack role="radiogroup" aria-label="Next card goes to" gap="$xs">
-        <Slot
+        <HandSlot
           label={cards.length >= 2 ? `${owner} · ${describeHandTotal(cards)}` : owner}
           cards={cards}
           cardWidth={isCrowded ? 30 : cardWidth}
@@ -95,14 +95,14 @@ export function HandSlots({ hand, recipient, onSelectRecipient }: HandSlotsProps
           isWide
           {...getSelectionProps('player')}
         />
-        <Slot
+        <HandSlot
           label="Dealer"
           cards={dealerUp ? [dealerUp] : []}
           cardWidth={cardWidth}
           hasPlaceholder={!dealerUp}
           {...getSelectionProps('dealer')}
         />
-        <Slot
+        <HandSlot
           label="Others"
           cards={otherCards.slice(-1)}
           cardWidth={cardWidth}

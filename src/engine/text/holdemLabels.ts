@@ -1,0 +1,32 @@
+import type { SuitedCard } from '../cards/card';
+import type { EquityResult, Seat } from '../holdem/equity';
+import { formatRange } from '../holdem/ranges/formatRange';
+import { roundMarginPercent } from '../holdem/rounding';
+import { describeCard } from './cardLabels';
+import { formatPercent, formatQuantity } from './numbers';
+
+export function formatSeatName(seatIndex: number): string {
+  return `Seat ${seatIndex + 1}`;
+}
+
+/** `percent` is in [0, 100]. */
+export function formatPercentage(percent: number): string {
+  return formatPercent(percent / 100);
+}
+
+export function describeCards(cards: readonly SuitedCard[]): string {
+  return cards.map(describeCard).join(', ');
+}
+
+export function describeSeat({ cards, range }: Seat): string {
+  return cards === null ? formatRange(range) : describeCards(cards);
+}
+
+export function formatMargin(margin: number): string {
+  return `±${formatPercentage(roundMarginPercent(margin))}`;
+}
+
+/** Returns "Exact · 990 iterations" or "±0.3% · 20,000 iterations". */
+export function describePrecision({ exact, iterations, margin }: EquityResult): string {
+  return `${exact ? 'Exact' : formatMargin(margin)} · ${formatQuantity(iterations, 'iteration')}`;
+}

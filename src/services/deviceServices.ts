@@ -5,6 +5,7 @@ import { systemClock } from './clock';
 import { createEquityEvaluator } from './equityEvaluator';
 import { deviceHaptics } from './haptics';
 import type { Services } from './services';
+import { createDeviceWakeLock } from './wakeLock';
 
 export function createDeviceServices(): Services {
   return {
@@ -12,6 +13,7 @@ export function createDeviceServices(): Services {
     clock: systemClock,
     random: Math.random,
     haptics: deviceHaptics,
+    wakeLock: createDeviceWakeLock(),
     equityEvaluator: createEquityEvaluator(systemClock),
     ...createBlackjackServices(systemClock),
   };

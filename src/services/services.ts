@@ -5,6 +5,7 @@ import type { Clock } from './clock';
 import type { EquityEvaluator } from './equityEvaluator';
 import type { Haptics } from './haptics';
 import type { KeyValueStorage } from './storage';
+import type { WakeLock } from './wakeLock';
 
 /** Everything that an entry point hands to the app. */
 export interface Services extends BlackjackServices {
@@ -12,5 +13,6 @@ export interface Services extends BlackjackServices {
   readonly clock: Clock;
   readonly random: RandomSource;
   readonly haptics: Haptics;
+  readonly wakeLock: WakeLock;
   readonly equityEvaluator: EquityEvaluator;
 }

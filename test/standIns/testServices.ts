@@ -13,6 +13,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     clock: systemClock,
     random: createSeededRandom(1),
     haptics: { playTap: () => undefined },
+    wakeLock: { acquireLock: () => () => undefined },
     equityEvaluator: createEquityEvaluator(systemClock),
     ...createBlackjackServices(systemClock),
     ...overrides,

@@ -1,4 +1,5 @@
 import type { CellKey } from '../blackjack/chartCell';
+import type { Card } from '../cards/card';
 
 export const DRILL_KINDS = [
   'countdeck',
@@ -30,6 +31,8 @@ export interface DrillAnswer {
   /** The basic-strategy cell that the question tested, if any. */
   readonly cellKey: CellKey | null;
   readonly evLoss: number | null;
+  /** The user's cards, the opposing cards and any board, for example "AsKd QhQc 2c7d9h". */
+  readonly cardCodes?: string;
 }
 
 export interface DrillTotals {
@@ -42,13 +45,18 @@ export interface DrillTotals {
   /** The final count of a count drill; null in other drills. */
   readonly enteredCount: number | null;
   readonly actualCount: number | null;
-  /** Excludes paused time. */
+  /** The time for which cards or questions were shown. Excludes pauses and feedback. */
   readonly durationMs: number;
-  /** The span in Card recall, the mean error in points in Guess the equity; otherwise null. */
+  /**
+   * The span in Card recall, the mean error in points in Guess the equity, and the mean seconds
+   * per flash in a self-paced count drill; otherwise null.
+   */
   readonly score: number | null;
 }
 
 export interface DrillResult extends DrillTotals {
   /** One per question, so `answers.length` is `items`. */
   readonly answers: readonly DrillAnswer[];
+  /** The cards that a count drill did not deal. */
+  readonly heldBackCards?: readonly Card[];
 }

@@ -70,7 +70,7 @@ function listAttempts({ session, state }: LoadedSession): Attempt[] {
     .map((hand) => ({ cellKey: hand.cellKey, isCorrect: !isErrorHand(hand), evLoss: hand.evLoss }));
 }
 
-function getDrillTotals({ answers, ...totals }: DrillResult): DrillTotals {
+function getDrillTotals({ answers, heldBackCards, ...totals }: DrillResult): DrillTotals {
   return totals;
 }
 

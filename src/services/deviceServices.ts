@@ -1,15 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 
 import { createBlackjackServices } from './blackjackServices';
 import { systemClock } from './clock';
 import { createEquityEvaluator } from './equityEvaluator';
+import { phoneFileService } from './files/phoneFileService';
+import { webFileService } from './files/webFileService';
 import { deviceHaptics } from './haptics';
 import type { Services } from './services';
 import { createDeviceWakeLock } from './wakeLock';
 
 export function createDeviceServices(): Services {
+  const isWeb = Platform.OS === 'web';
   return {
     storage: AsyncStorage,
+    files: isWeb ? webFileService : phoneFileService,
     clock: systemClock,
     random: Math.random,
     haptics: deviceHaptics,

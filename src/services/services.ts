@@ -3,6 +3,7 @@ import type { RandomSource } from '@/engine/random/random';
 import type { BlackjackServices } from './blackjackServices';
 import type { Clock } from './clock';
 import type { EquityEvaluator } from './equityEvaluator';
+import type { FileService } from './files/fileService';
 import type { Haptics } from './haptics';
 import type { KeyValueStorage } from './storage';
 import type { WakeLock } from './wakeLock';
@@ -10,6 +11,7 @@ import type { WakeLock } from './wakeLock';
 /** Everything that an entry point hands to the app. */
 export interface Services extends BlackjackServices {
   readonly storage: KeyValueStorage;
+  readonly files: FileService;
   readonly clock: Clock;
   readonly random: RandomSource;
   readonly haptics: Haptics;

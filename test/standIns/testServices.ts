@@ -4,12 +4,14 @@ import { systemClock } from '@/services/clock';
 import { createEquityEvaluator } from '@/services/equityEvaluator';
 import type { Services } from '@/services/services';
 
+import { createMemoryFileService } from './memoryFileService';
 import { createMemoryStorage } from './memoryStorage';
 
 /** The real engines on empty in-memory storage, with seeded randomness. */
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   return {
     storage: createMemoryStorage(),
+    files: createMemoryFileService(),
     clock: systemClock,
     random: createSeededRandom(1),
     haptics: { playTap: () => undefined },

@@ -1,4 +1,9 @@
-import { createStrategyCache, formatRulesKey } from '@/engine/blackjack/strategy/strategyCache';
+import {
+  createStrategyCache,
+  formatOpeningHandsKey,
+  formatRulesKey,
+  type OpeningHands,
+} from '@/engine/blackjack/strategy/strategyCache';
 
 import { createBlackjackEvaluator, type BlackjackEvaluator } from './blackjackEvaluator';
 import type { Clock } from './clock';
@@ -12,7 +17,10 @@ export interface BlackjackServices {
 
 /** Both services share one cache per rule set, so each chart cell is derived once. */
 export function createBlackjackServices(clock: Clock): BlackjackServices {
-  const getStrategyCache = memoizeByKey(formatRulesKey, createStrategyCache);
+  const getOpeningHands = memoizeByKey(formatOpeningHandsKey, (): OpeningHands => new Map());
+  const getStrategyCache = memoizeByKey(formatRulesKey, (rules) =>
+    createStrategyCache(rules, getOpeningHands(rules)),
+  );
   return {
     blackjackEvaluator: createBlackjackEvaluator(clock, getStrategyCache),
     strategyProvider: createStrategyProvider(clock, getStrategyCache),

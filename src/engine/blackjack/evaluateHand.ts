@@ -3,8 +3,9 @@ import { getLegalActions } from './actions';
 import type { BlackjackEvaluation, BlackjackInput, ChartAdvice } from './evaluation';
 import { getHandTotal } from './hand';
 import { createUnseenState, findDealerEstimateReason } from './shoeOdds';
-import { calculateActionEvs, isDecisionBeforePeek } from './solver/actionEvs';
-import { getDealerDistribution } from './solver/dealer';
+import { calculateActionEvs } from './solver/actionEvs';
+import { getDealerDistribution, getNoBlackjackChance } from './solver/dealer';
+import { addSurrenderEv, isSurrenderBeforePeek } from './surrender';
 
 /** Adds to `advice` the exact figures for this shoe, or the reason that there are none. */
 export function* evaluateHand(
@@ -18,7 +19,7 @@ export function* evaluateHand(
   const dealer = getDealerDistribution(shoe);
   const actions = getLegalActions(situation, rules);
   const { total, isSoft } = getHandTotal(situation.playerCards);
-  const actionEvs = yield* calculateActionEvs({
+  const evsAfterPeek = yield* calculateActionEvs({
     rules,
     shoe,
     hardTotal: isSoft ? total - 10 : total,
@@ -27,11 +28,15 @@ export function* evaluateHand(
     actions,
     plays: new Map(),
   });
+  const canSurrender = actions.includes('surrender');
+  const isBeforePeek = canSurrender && isSurrenderBeforePeek(rules, shoe.context.upValue);
+  const actionEvs = canSurrender
+    ? addSurrenderEv(evsAfterPeek, isBeforePeek, getNoBlackjackChance(shoe))
+    : evsAfterPeek;
+
   if (actions.some((action) => actionEvs[action] === undefined)) {
     const partial = { actionEvs, dealer };
     return { kind: 'estimated', reason: 'insufficientCards', partial, ...advice };
   }
-
-  const isBeforePeek = isDecisionBeforePeek(rules, shoe.context.upValue, actions);
   return { kind: 'exact', actionEvs, dealer, isBeforePeek, ...advice };
 }

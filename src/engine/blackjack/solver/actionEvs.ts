@@ -2,7 +2,7 @@ import type { Task } from '../../tasks/task';
 import type { Action } from '../actions';
 import type { ActionEvs } from '../evaluation';
 import { MAX_SPLIT_HANDS, type BlackjackRules } from '../rules';
-import { ACE_VALUE, getBestTotal, TEN_VALUE } from '../values';
+import { ACE_VALUE, getBestTotal } from '../values';
 import { runInBatches } from './batching';
 import { getNoBlackjackChance, getStandReturn } from './dealer';
 import { canDoubleExhaust, canHitExhaust, canStandExhaust } from './exhaustion';
@@ -11,8 +11,6 @@ import type { ShoeState } from './shoeState';
 import { calculateSplitEv } from './splitEv';
 import { canSplitExhaust } from './splitExhaustion';
 import type { Split } from './splitPlay';
-
-const SURRENDER_EV = -0.5;
 
 export interface Decision {
   readonly rules: BlackjackRules;
@@ -25,25 +23,7 @@ export interface Decision {
   readonly plays: PlayMemo;
 }
 
-/** Whether early surrender puts the choice among `actions` at a time when the dealer may have a blackjack. */
-export function isDecisionBeforePeek(
-  rules: BlackjackRules,
-  upValue: number,
-  actions: readonly Action[],
-): boolean {
-  return (
-    rules.surrender === 'early' &&
-    actions.includes('surrender') &&
-    (upValue === ACE_VALUE || upValue === TEN_VALUE)
-  );
-}
-
-/** A dealer blackjack takes the initial bet only. */
-export function getEvBeforePeek(evAfterPeek: number, noBlackjackChance: number): number {
-  return noBlackjackChance * evAfterPeek - (1 - noBlackjackChance);
-}
-
-/** Given no dealer blackjack. Returns null if the cards might run out. */
+/** Returns null if the cards might run out. */
 function getSingleHandEv(decision: Decision, action: 'hit' | 'stand' | 'double'): number | null {
   const { shoe, hardTotal, hasAce, plays } = decision;
   const noBlackjackChance = getNoBlackjackChance(shoe);
@@ -60,7 +40,7 @@ function getSingleHandEv(decision: Decision, action: 'hit' | 'stand' | 'double')
   }
 }
 
-/** Given no dealer blackjack. Returns null if the cards might run out. */
+/** Returns null if the cards might run out. */
 function* calculatePairEv(decision: Decision): Task<number | null> {
   const pairValue = decision.hardTotal / 2;
   const split: Split = {
@@ -73,23 +53,16 @@ function* calculatePairEv(decision: Decision): Task<number | null> {
   return (yield* canSplitExhaust(split)) ? null : yield* calculateSplitEv(split);
 }
 
-/** Leaves out each action after which the cards might run out. */
+/** Given no dealer blackjack. Leaves out surrender, and actions after which cards might run out. */
 export function* calculateActionEvs(decision: Decision): Task<ActionEvs> {
-  const { rules, shoe, actions } = decision;
-  const isBeforePeek = isDecisionBeforePeek(rules, shoe.context.upValue, actions);
   const actionEvs: Partial<Record<Action, number>> = {};
-  for (const action of actions) {
-    if (action === 'surrender') {
-      actionEvs.surrender = SURRENDER_EV;
-      continue;
-    }
+  for (const action of decision.actions) {
+    if (action === 'surrender') continue;
     const ev =
       action === 'split'
         ? yield* calculatePairEv(decision)
-        : yield* runInBatches(shoe.context, () => getSingleHandEv(decision, action));
-    if (ev !== null) {
-      actionEvs[action] = isBeforePeek ? getEvBeforePeek(ev, getNoBlackjackChance(shoe)) : ev;
-    }
+        : yield* runInBatches(decision.shoe.context, () => getSingleHandEv(decision, action));
+    if (ev !== null) actionEvs[action] = ev;
   }
   return actionEvs;
 }

@@ -7,12 +7,11 @@ export function getNoBlackjackChance(shoe: ShoeState): number {
 }
 
 /** Only the totals from `minTotal` up are valid in the result. */
-function getDealerChances(shoe: ShoeState, minTotal: number): readonly number[] {
+export function getDealerChances(shoe: ShoeState, minTotal: number): readonly number[] {
   const { context, dealerChances, minKnownDealerTotal } = shoe;
   if (minTotal < minKnownDealerTotal) {
     spendStep(context);
-    const maxTotal = minKnownDealerTotal - 1;
-    context.calculateDealerChances(shoe.counts, shoe.cardCount, minTotal, maxTotal, dealerChances);
+    context.calculateDealerChances(shoe.counts, shoe.cardCount, minTotal, dealerChances);
     shoe.minKnownDealerTotal = minTotal;
   }
   return dealerChances;

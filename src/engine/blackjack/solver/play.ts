@@ -1,4 +1,5 @@
 import { ACE_VALUE, getBestTotal, TEN_VALUE } from '../values';
+import { canHitBeatStand, getStiffStandBound } from './bounds';
 import { getStandReturn } from './dealer';
 import { averageOverDraws, drawCard, KEY_INCREMENTS, type ShoeState } from './shoeState';
 
@@ -14,30 +15,29 @@ export interface Play {
 /** Keyed by `ShoeState.key`. Within one memo, a shoe state must always imply the same hand. */
 export type PlayMemo = Map<number, Play>;
 
-/** An upper bound on the return of hitting a hard total: every card that does not bust it wins. */
-function getHitReturnBound(shoe: ShoeState, hardTotal: number): number {
-  let safeCount = 0;
-  for (let value = 21 - hardTotal; value >= ACE_VALUE; value--) {
-    safeCount += shoe.counts[value];
-  }
-  return (2 * safeCount) / shoe.cardCount;
-}
-
 function choosePlay(plays: PlayMemo, shoe: ShoeState, hardTotal: number, hasAce: boolean): Play {
   const total = getBestTotal(hardTotal, hasAce);
-  const canDraw = total < 21 && shoe.cardCount > 1;
+  if (total === 21 || shoe.cardCount === 1) {
+    return { isHit: false, bestReturn: getStandReturn(shoe, total) };
+  }
+
+  // The action that is usually better is calculated first, so that a bound can rule out the other.
+  const { upValue } = shoe.context;
   const canBust = hardTotal > 11;
-  if (canDraw && !canBust && total < 17) {
-    // Every total below 17 stands equally badly, so a free card cannot lose anything.
-    return { isHit: true, bestReturn: getHitReturn(plays, shoe, hardTotal, hasAce) };
+  if (canBust && (total >= 17 || (upValue >= 2 && upValue <= 6))) {
+    const bestReturn = getStandReturn(shoe, total);
+    if (!canHitBeatStand(shoe, hardTotal, bestReturn)) return { isHit: false, bestReturn };
+  }
+
+  const hitReturn = getHitReturn(plays, shoe, hardTotal, hasAce);
+  // Every total below 17 stands equally badly, so a card that cannot bust it loses nothing.
+  if (total < 17 && (!canBust || hitReturn > getStiffStandBound(shoe))) {
+    return { isHit: true, bestReturn: hitReturn };
   }
 
   const standReturn = getStandReturn(shoe, total);
-  if (canDraw && (!canBust || getHitReturnBound(shoe, hardTotal) > standReturn)) {
-    const hitReturn = getHitReturn(plays, shoe, hardTotal, hasAce);
-    if (hitReturn > standReturn + TIE_TOLERANCE) return { isHit: true, bestReturn: hitReturn };
-  }
-  return { isHit: false, bestReturn: standReturn };
+  const isHit = hitReturn > standReturn + TIE_TOLERANCE;
+  return { isHit, bestReturn: isHit ? hitReturn : standReturn };
 }
 
 export function getPlay(

@@ -34,7 +34,7 @@ export interface ShoeState {
   minKnownDealerTotal: number;
 }
 
-function createState(
+function addState(
   context: SolverContext,
   key: number,
   counts: ValueCounts,
@@ -42,7 +42,17 @@ function createState(
   pointCount: number,
 ): ShoeState {
   const dealerChances = [0, 0, 0, 0, 0];
-  return { context, key, counts, cardCount, pointCount, dealerChances, minKnownDealerTotal: 22 };
+  const state = {
+    context,
+    key,
+    counts,
+    cardCount,
+    pointCount,
+    dealerChances,
+    minKnownDealerTotal: 22,
+  };
+  context.states.set(key, state);
+  return state;
 }
 
 export function createShoeState(counts: ValueCounts, upValue: number, h17: boolean): ShoeState {
@@ -60,21 +70,20 @@ export function createShoeState(counts: ValueCounts, upValue: number, h17: boole
     cardCount += counts[value];
     pointCount += counts[value] * value;
   }
-  return createState(context, 0, counts, cardCount, pointCount);
+  return addState(context, 0, counts, cardCount, pointCount);
 }
 
 /** Returns the same state for the same cards in any order, so that its dealer chances are reused. */
 export function drawCard(shoe: ShoeState, value: number): ShoeState {
   const { context } = shoe;
   const key = shoe.key + KEY_INCREMENTS[value];
-  let state = context.states.get(key);
-  if (state === undefined) {
-    const counts = shoe.counts.slice();
-    counts[value] -= 1;
-    state = createState(context, key, counts, shoe.cardCount - 1, shoe.pointCount - value);
-    context.states.set(key, state);
-  }
-  return state;
+  const knownState = context.states.get(key);
+  if (knownState !== undefined) return knownState;
+
+  // On Hermes, `concat` copies faster than `slice` or a spread.
+  const counts = shoe.counts.concat();
+  counts[value] -= 1;
+  return addState(context, key, counts, shoe.cardCount - 1, shoe.pointCount - value);
 }
 
 /** The mean of `getResult` over the next card, where a value above `maxValue` counts as 0. */
@@ -84,7 +93,8 @@ export function averageOverDraws(
   getResult: (nextShoe: ShoeState, value: number) => number,
 ): number {
   let sum = 0;
-  for (let value = ACE_VALUE; value <= maxValue && value <= TEN_VALUE; value++) {
+  // High cards first: resplits then tend to ask a state for its lowest dealer total first.
+  for (let value = Math.min(maxValue, TEN_VALUE); value >= ACE_VALUE; value--) {
     const count = shoe.counts[value];
     if (count > 0) sum += count * getResult(drawCard(shoe, value), value);
   }

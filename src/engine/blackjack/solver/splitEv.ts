@@ -91,7 +91,7 @@ export function* calculateSplitEv(split: Split): Task<number> {
   const pairWeighting = createWeighting(maxResplitCount, true);
   const nonPairWeighting = createWeighting(maxResplitCount, false);
   let sum = 0;
-  for (let value = ACE_VALUE; value <= TEN_VALUE; value++) {
+  for (let value = TEN_VALUE; value >= ACE_VALUE; value--) {
     if (shoe.counts[value] === 0) continue;
     const weighting = value === pairValue ? pairWeighting : nonPairWeighting;
     const gain = yield* runInBatches(shoe.context, () => getWeightedGain(split, weighting, value));

@@ -1,6 +1,7 @@
 import type { Task } from '../../tasks/task';
 import { ACE_VALUE, CARD_VALUES } from '../values';
 import { runInBatches } from './batching';
+import { getNoBlackjackChance } from './dealer';
 import { canDrawExhaust, canHitExhaust, canStandExhaust, getMaxDealerPoints } from './exhaustion';
 import { getPlay } from './play';
 import { drawCard, type ShoeState } from './shoeState';
@@ -16,12 +17,21 @@ interface FinishedHand {
   readonly pointCount: number;
 }
 
-/** Sorted by descending `pointCount`. */
-function listFinishedHands(split: Split, includesPairHands: boolean): FinishedHand[] {
+/** Every hand that the split's strategy can reach. */
+interface SplitHands {
+  /** Sorted by descending `pointCount`. */
+  readonly finishedHands: readonly FinishedHand[];
+  /** The values drawn so far by each hand that takes another card. */
+  readonly drawingHands: readonly (readonly number[])[];
+}
+
+function listSplitHands(split: Split, includesPairHands: boolean): SplitHands {
+  const drawingHands: (readonly number[])[] = [];
   const hands = new Map<number, FinishedHand>();
   const hitKeys = new Set<number>();
 
   function visitDraws(shoe: ShoeState, values: readonly number[], isDoubled: boolean): void {
+    drawingHands.push(values);
     for (const value of CARD_VALUES) {
       const isResplit = values.length === 0 && value === split.pairValue && !includesPairHands;
       if (shoe.counts[value] === 0 || isResplit) continue;
@@ -48,7 +58,10 @@ function listFinishedHands(split: Split, includesPairHands: boolean): FinishedHa
   }
 
   visitDraws(split.shoe, [], false);
-  return [...hands.values()].sort((left, right) => right.pointCount - left.pointCount);
+  const finishedHands = [...hands.values()].sort(
+    (left, right) => right.pointCount - left.pointCount,
+  );
+  return { finishedHands, drawingHands };
 }
 
 /** Returns null unless `shoe` holds all of `values` and a hole card besides. */
@@ -61,6 +74,17 @@ function drawCards(shoe: ShoeState, values: readonly number[]): ShoeState | null
   return state;
 }
 
+/** Whether a hand can take every card of `shoe` but a playable hole card, and then draw again. */
+function canNextHandExhaust(shoe: ShoeState, { drawingHands }: SplitHands): boolean {
+  return (
+    shoe.pointCount <= MAX_HAND_POINTS &&
+    drawingHands.some((values) => {
+      const holeShoe = values.length === shoe.cardCount - 1 ? drawCards(shoe, values) : null;
+      return holeShoe !== null && getNoBlackjackChance(holeShoe) > 0;
+    })
+  );
+}
+
 /** Searches for finished hands that leave too few cards for the next hand or for the dealer. */
 function* canHandsExhaust(split: Split, resplitCount: number): Task<boolean> {
   const { pairValue, maxResplitCount } = split;
@@ -70,8 +94,9 @@ function* canHandsExhaust(split: Split, resplitCount: number): Task<boolean> {
   if (firstShoe === null || firstShoe.pointCount > maxPoints) return false;
 
   const hands = yield* runInBatches(split.shoe.context, () =>
-    listFinishedHands(split, resplitCount === maxResplitCount),
+    listSplitHands(split, resplitCount === maxResplitCount),
   );
+  const searchedIndexes = new Map<string, number>();
   let stepCount = 0;
 
   function* searchHands(
@@ -81,10 +106,15 @@ function* canHandsExhaust(split: Split, resplitCount: number): Task<boolean> {
     isDealerNeeded: boolean,
   ): Task<boolean> {
     if (openCount === 0) return isDealerNeeded && canStandExhaust(shoe);
-    if (canHitExhaust(shoe, pairValue, false)) return true;
 
-    for (let index = firstIndex; index < hands.length; index++) {
-      const { values, pointCount } = hands[index];
+    // Other hands can leave the same cards, and then the hands from `endIndex` on are already done.
+    const key = `${shoe.key}:${openCount}:${isDealerNeeded}`;
+    if (!searchedIndexes.has(key) && canNextHandExhaust(shoe, hands)) return true;
+    const endIndex = searchedIndexes.get(key) ?? hands.finishedHands.length;
+    searchedIndexes.set(key, Math.min(firstIndex, endIndex));
+
+    for (let index = firstIndex; index < endIndex; index++) {
+      const { values, pointCount } = hands.finishedHands[index];
       if (shoe.pointCount > openCount * Math.max(pointCount, 21 - pairValue) + maxDealerPoints)
         break;
       if (++stepCount % SEARCH_STEPS_PER_BATCH === 0) yield 0;

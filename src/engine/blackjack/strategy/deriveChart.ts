@@ -8,11 +8,13 @@ import {
   type CellAddress,
   type ChartSection,
 } from '../chartCell';
-import { isDecisionBeforePeek } from '../solver/actionEvs';
+import type { ActionEvs } from '../evaluation';
+import { isSurrenderBeforePeek } from '../surrender';
 import { ACE_VALUE, TEN_VALUE } from '../values';
 import {
   createColumn,
   evaluateOpeningHand,
+  getOfferedEvs,
   listTwoCardHands,
   mapColumns,
   type Column,
@@ -53,17 +55,20 @@ function averageHands(
 }
 
 function createCell(
-  { rules }: StrategyCache,
+  column: Column,
   address: CellAddress,
   hands: readonly OpeningHand[],
 ): ChartCell {
+  const hasTwoCards = address.section !== 'hard' || address.row < 21;
+  const isBeforePeek = hasTwoCards && isSurrenderBeforePeek(column.cache.rules, address.upValue);
+  const getEvs = (hand: OpeningHand): ActionEvs =>
+    hasTwoCards ? getOfferedEvs(column, hand) : hand.evsAfterPeek;
   const actions = ACTIONS.filter(
-    (action) => action in hands[0].actionEvs && (action !== 'split' || address.section === 'pairs'),
+    (action) => action in getEvs(hands[0]) && (action !== 'split' || address.section === 'pairs'),
   );
-  const isBeforePeek = isDecisionBeforePeek(rules, address.upValue, actions);
   const evEntries = actions.map((action): [Action, number] => [
     action,
-    averageHands(hands, isBeforePeek, (hand) => hand.actionEvs[action]!),
+    averageHands(hands, isBeforePeek, (hand) => getEvs(hand)[action]!),
   ]);
   const ranking = [...evEntries]
     .sort((left, right) => right[1] - left[1])
@@ -92,7 +97,7 @@ function* deriveCell(column: Column, section: ChartSection, row: number): Task<C
   for (const values of listCellHands(address)) {
     hands.push(yield* evaluateOpeningHand(column, values));
   }
-  const cell = createCell(cache, address, hands);
+  const cell = createCell(column, address, hands);
   cache.cells.set(formatCellKey(address), cell);
   return cell;
 }

@@ -1,22 +1,28 @@
 import type { Task } from '../../tasks/task';
-import { ACTIONS } from '../actions';
-import { getEvBeforePeek, isDecisionBeforePeek } from '../solver/actionEvs';
+import { getEvBeforePeek, isSurrenderBeforePeek } from '../surrender';
 import { ACE_VALUE, TEN_VALUE } from '../values';
-import { evaluateOpeningHand, listTwoCardHands, mapColumns, type Column } from './openingHands';
+import {
+  evaluateOpeningHand,
+  getOfferedEvs,
+  listTwoCardHands,
+  mapColumns,
+  type Column,
+} from './openingHands';
 import type { StrategyCache } from './strategyCache';
 
 /** The EV of one deal under its best action, times the probability of that deal. */
 function* calculateDealShare(column: Column, values: readonly number[]): Task<number> {
   const { cache, shoe, upValue } = column;
-  const { dealChance, noBlackjackChance, actionEvs } = yield* evaluateOpeningHand(column, values);
+  const hand = yield* evaluateOpeningHand(column, values);
+  const { dealChance, noBlackjackChance } = hand;
   const upChance = (shoe.counts[upValue] + 1) / (shoe.cardCount + 1);
   const chance = upChance * dealChance;
   if (values[0] === ACE_VALUE && values[1] === TEN_VALUE) {
     return chance * noBlackjackChance * cache.rules.bjPayout;
   }
 
-  const bestEv = Math.max(...Object.values(actionEvs));
-  const isBeforePeek = isDecisionBeforePeek(cache.rules, upValue, ACTIONS);
+  const bestEv = Math.max(...Object.values(getOfferedEvs(column, hand)));
+  const isBeforePeek = isSurrenderBeforePeek(cache.rules, upValue);
   return chance * (isBeforePeek ? bestEv : getEvBeforePeek(bestEv, noBlackjackChance));
 }
 

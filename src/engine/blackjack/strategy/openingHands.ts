@@ -1,11 +1,13 @@
 import { createRankCounts } from '../../shoe/shoe';
 import type { Task } from '../../tasks/task';
 import type { Action } from '../actions';
+import type { ActionEvs } from '../evaluation';
 import { calculateActionEvs } from '../solver/actionEvs';
 import { runInBatches } from '../solver/batching';
 import { getDealerDistribution, getNoBlackjackChance } from '../solver/dealer';
 import type { PlayMemo } from '../solver/play';
 import { createShoeState, drawCard, type ShoeState } from '../solver/shoeState';
+import { addSurrenderEv, isSurrenderBeforePeek } from '../surrender';
 import { ACE_VALUE, CARD_VALUES, getValueCounts } from '../values';
 import type { OpeningHand, StrategyCache } from './strategyCache';
 
@@ -33,12 +35,11 @@ export function listTwoCardHands(): [number, number][] {
 }
 
 /** An ace and a ten are played as an ordinary 21, as they are after a split. */
-function listOpeningActions({ rules }: StrategyCache, values: readonly number[]): Action[] {
+function listOpeningActions(values: readonly number[]): Action[] {
   const actions: Action[] = ['hit', 'stand'];
   if (values.length > 2) return actions;
   actions.push('double');
   if (values[0] === values[1]) actions.push('split');
-  if (rules.surrender !== 'none') actions.push('surrender');
   return actions;
 }
 
@@ -56,19 +57,26 @@ export function* evaluateOpeningHand(column: Column, values: readonly number[]):
     shoe = drawCard(shoe, value);
   }
   const dealer = yield* runInBatches(shoe.context, () => getDealerDistribution(shoe));
-  const actionEvs = yield* calculateActionEvs({
+  const evsAfterPeek = yield* calculateActionEvs({
     rules: cache.rules,
     shoe,
     hardTotal: column.shoe.pointCount - shoe.pointCount,
     hasAce: values.includes(ACE_VALUE),
     splitHandCount: 1,
-    actions: listOpeningActions(cache, values),
+    actions: listOpeningActions(values),
     plays,
   });
   const noBlackjackChance = getNoBlackjackChance(shoe);
-  const hand = { dealChance, noBlackjackChance, dealerBustChance: dealer.bust, actionEvs };
+  const hand = { dealChance, noBlackjackChance, dealerBustChance: dealer.bust, evsAfterPeek };
   cache.openingHands.set(key, hand);
   return hand;
+}
+
+/** The EV of each action that the rules offer on a two-card `hand`. */
+export function getOfferedEvs({ cache, upValue }: Column, hand: OpeningHand): ActionEvs {
+  if (cache.rules.surrender === 'none') return hand.evsAfterPeek;
+  const isBeforePeek = isSurrenderBeforePeek(cache.rules, upValue);
+  return addSurrenderEv(hand.evsAfterPeek, isBeforePeek, hand.noBlackjackChance);
 }
 
 /** Runs `createTask` for every item against every up card, and reports the overall progress. */

@@ -9,13 +9,17 @@ export interface OpeningHand {
   readonly dealChance: number;
   readonly noBlackjackChance: number;
   readonly dealerBustChance: number;
-  readonly actionEvs: ActionEvs;
+  /** Given no dealer blackjack, and without surrender. */
+  readonly evsAfterPeek: ActionEvs;
 }
+
+/** Rule sets with the same `formatOpeningHandsKey` can share one. */
+export type OpeningHands = Map<string, OpeningHand>;
 
 /** The finished results for one rule set, which grading, the chart and the house edge share. */
 export interface StrategyCache {
   readonly rules: BlackjackRules;
-  readonly openingHands: Map<string, OpeningHand>;
+  readonly openingHands: OpeningHands;
   readonly cells: Map<CellKey, ChartCell>;
 }
 
@@ -29,6 +33,14 @@ export function formatRulesKey(rules: BlackjackRules): string {
   return Object.values(pickRules(rules)).join();
 }
 
-export function createStrategyCache(rules: BlackjackRules): StrategyCache {
-  return { rules: pickRules(rules), openingHands: new Map(), cells: new Map() };
+/** Neither surrender nor the payout changes how a hand is played out. */
+export function formatOpeningHandsKey({ decks, variant, h17, das }: BlackjackRules): string {
+  return [decks, variant, h17, das].join();
+}
+
+export function createStrategyCache(
+  rules: BlackjackRules,
+  openingHands: OpeningHands = new Map(),
+): StrategyCache {
+  return { rules: pickRules(rules), openingHands, cells: new Map() };
 }

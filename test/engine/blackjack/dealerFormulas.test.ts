@@ -1,0 +1,9 @@
+import { readFileSync } from 'node:fs';
+
+import { generateSource, OUTPUT_PATH } from '../../../scripts/dealerFormulas/source';
+
+test('the committed dealer formulas are the output of `npm run generate`', () => {
+  const actual = readFileSync(OUTPUT_PATH, 'utf8').replaceAll('\r\n', '\n');
+
+  expect(actual).toBe(generateSource());
+});

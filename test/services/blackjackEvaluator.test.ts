@@ -1,0 +1,135 @@
+import { createBlackjackServices } from '@/services/blackjackServices';
+import { yieldToUi } from '@/services/taskRunner';
+
+import {
+  createInput,
+  evaluateExactly,
+  type InputOptions,
+} from '../engine/blackjack/support/inputs';
+import { createSteppingClock } from '../standIns/steppingClock';
+
+const SLOW_INPUT = createInput('22 v 7');
+
+/** Each batch of work appears to take `batchMs`. */
+function createEvaluator(batchMs: number) {
+  return createBlackjackServices(createSteppingClock(batchMs)).blackjackEvaluator;
+}
+
+describe('time limit', () => {
+  const TIMED_OUT = { kind: 'estimated', reason: 'timeout', chartAction: 'split', bustChance: 0 };
+
+  test('evaluate gives chart-only advice after 500 ms', () => {
+    expect(createEvaluator(100).evaluate(SLOW_INPUT)).toEqual(TIMED_OUT);
+  });
+
+  test('evaluateInBackground gives chart-only advice after 500 ms', async () => {
+    expect(await createEvaluator(100).evaluateInBackground(SLOW_INPUT)).toEqual(TIMED_OUT);
+  });
+
+  test('a calculation within the limit is exact', () => {
+    expect(createEvaluator(5).evaluate(SLOW_INPUT)).toMatchObject({
+      kind: 'exact',
+      chartAction: 'split',
+    });
+  });
+
+  test('an input that timed out can be finished without a limit', async () => {
+    const evaluator = createEvaluator(100);
+    evaluator.evaluate(SLOW_INPUT);
+
+    const actual = await evaluator.evaluateInBackground(SLOW_INPUT, { timeLimitMs: Infinity });
+
+    expect(actual).toHaveProperty('actionEvs', evaluateExactly(SLOW_INPUT).actionEvs);
+  });
+
+  test('time between slices does not count', async () => {
+    const clock = createSteppingClock(5);
+    const evaluation =
+      createBlackjackServices(clock).blackjackEvaluator.evaluateInBackground(SLOW_INPUT);
+
+    await yieldToUi();
+    clock.advanceTime(60_000);
+
+    expect((await evaluation).kind).toBe('exact');
+  });
+});
+
+describe('reuse', () => {
+  test('evaluate returns the result of a finished background run', async () => {
+    const evaluator = createEvaluator(0);
+    const expected = await evaluator.evaluateInBackground(SLOW_INPUT);
+
+    expect(evaluator.evaluate(createInput('22 v 7'))).toBe(expected);
+  });
+
+  test('evaluate finishes a background run that is under way', async () => {
+    const evaluator = createEvaluator(5);
+    const backgroundEvaluation = evaluator.evaluateInBackground(SLOW_INPUT);
+    await yieldToUi();
+
+    const evaluation = evaluator.evaluate(SLOW_INPUT);
+
+    expect(await backgroundEvaluation).toBe(evaluation);
+  });
+
+  test('interleaved runs do not affect each other', async () => {
+    const evaluator = createEvaluator(5);
+    const inputs = [SLOW_INPUT, createInput('22 v 7', { seenCodes: '5555' })];
+
+    const actual = await Promise.all(inputs.map((input) => evaluator.evaluateInBackground(input)));
+
+    expect(actual).toMatchObject(
+      inputs.map((input) => ({ actionEvs: evaluateExactly(input).actionEvs })),
+    );
+  });
+
+  test.each<InputOptions>([
+    { seenCodes: '5' },
+    { splitHandCount: 2 },
+    { isSurrenderClosed: true },
+    { rules: { surrender: 'early', h17: true } },
+  ])('an input that differs by %j is calculated separately', (changes) => {
+    const evaluator = createEvaluator(0);
+    const options = { rules: { surrender: 'early' } } as const;
+
+    const first = evaluator.evaluate(createInput('88 v A', options));
+
+    expect(evaluator.evaluate(createInput('88 v A', { ...options, ...changes }))).not.toEqual(
+      first,
+    );
+  });
+
+  test('old results are evicted', () => {
+    const evaluator = createEvaluator(0);
+    const first = evaluator.evaluate(createInput('T9 v T'));
+
+    for (let seenCount = 1; seenCount <= 20; seenCount++) {
+      evaluator.evaluate(createInput('T9 v T', { seenCodes: '2'.repeat(seenCount) }));
+    }
+
+    expect(evaluator.evaluate(createInput('T9 v T'))).not.toBe(first);
+  });
+});
+
+describe('refusals', () => {
+  test('an aborted background run rejects', async () => {
+    const controller = new AbortController();
+    const evaluation = createEvaluator(5).evaluateInBackground(SLOW_INPUT, {
+      signal: controller.signal,
+    });
+
+    controller.abort();
+
+    await expect(evaluation).rejects.toThrow('aborted');
+  });
+
+  test('a hand that takes no decision is refused', () => {
+    expect(() => createEvaluator(0).evaluate(createInput('AK v 6'))).toThrow('playerCards "AK"');
+  });
+
+  test('a negative count is refused', () => {
+    const input = createInput('AA v A', { rules: { decks: 1 }, seenCodes: 'AA' });
+
+    expect(() => createEvaluator(0).evaluate(input)).toThrow('counts.A');
+  });
+});

@@ -5,6 +5,7 @@ import { keypadStyles } from '@/components/common/keypadStyles';
 import { FigureText } from '@/components/common/Typography';
 import { RANKS, type Rank } from '@/engine/cards/card';
 import { formatRank } from '@/engine/text/cardLabels';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { useKeyPress } from '@/hooks/useKeyPress';
 
 import { SupplyKey } from './SupplyKey';
@@ -42,6 +43,7 @@ const RankKey = memo(function RankKey({ rank, isExhausted, onPressRank }: RankKe
 });
 
 export function RankKeypad({ exhaustedRanks = [], onPressRank }: RankKeypadProps): ReactNode {
+  const isTall = useIsTallWindow();
   useKeyPress((key) => {
     const rank = findRankForKey(key);
     if (rank) onPressRank(rank);
@@ -51,7 +53,7 @@ export function RankKeypad({ exhaustedRanks = [], onPressRank }: RankKeypadProps
   return (
     <View role="group" aria-label="Rank keypad" style={keypadStyles.keypad}>
       {KEY_ROWS.map((ranks) => (
-        <View key={ranks[0]} style={keypadStyles.row}>
+        <View key={ranks[0]} style={[keypadStyles.row, isTall && keypadStyles.tallRow]}>
           {ranks.map((rank) => (
             <RankKey
               key={rank}

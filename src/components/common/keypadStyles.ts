@@ -8,6 +8,7 @@ const KEY_GAP = 6;
 export const keypadStyles = StyleSheet.create({
   keypad: { gap: KEY_GAP },
   row: { flexDirection: 'row', gap: KEY_GAP },
+  tallRow: { minHeight: 62 },
   key: {
     flex: 1,
     minHeight: 48,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { View, XStack, YStack } from 'tamagui';
 
 import { CARD_ASPECT_RATIO } from '@/components/cards/CardGraphic';
@@ -12,10 +12,9 @@ import { getCurrentHandIndex } from '@/engine/session/playerHands';
 import type { CardRecipient } from '@/engine/session/step';
 import { describeHandTotal } from '@/engine/text/blackjackLabels';
 import { describeCard } from '@/engine/text/cardLabels';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
-
-const MIN_TALL_WINDOW_HEIGHT = 760;
 
 interface HandSlotProps {
   readonly label: string;
@@ -77,8 +76,9 @@ export function HandSlots({ hand, recipient, onSelectRecipient }: HandSlotsProps
   const { cards } = playerHands[handIndex];
   const owner = playerHands.length > 1 ? `Hand ${handIndex + 1} of ${playerHands.length}` : 'You';
   const awaitsCard = listOpenRecipients(hand).includes('player');
-  const cardWidth = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? 52 : 42;
-  const isCrowded = cards.length + Number(awaitsCard) > 3;
+  const cardWidth = useIsTallWindow() ? 62 : 50;
+  // A longer hand shrinks to about the width of two cards, and then wraps.
+  const slotCardCount = Math.min(Math.max(cards.length + Number(awaitsCard), 2), 4);
 
   function getSelectionProps(slot: CardRecipient): Pick<HandSlotProps, 'isSelected' | 'onPress'> {
     return { isSelected: recipient === slot, onPress: () => onSelectRecipient(slot) };
@@ -90,7 +90,7 @@ export function HandSlots({ hand, recipient, onSelectRecipient }: HandSlotsProps
         <HandSlot
           label={cards.length >= 2 ? `${owner} · ${describeHandTotal(cards)}` : owner}
           cards={cards}
-          cardWidth={isCrowded ? 30 : cardWidth}
+          cardWidth={Math.min(cardWidth, (2.2 * cardWidth) / slotCardCount)}
           hasPlaceholder={awaitsCard}
           isWide
           {...getSelectionProps('player')}

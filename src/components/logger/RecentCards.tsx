@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { CardGraphic } from '@/components/cards/CardGraphic';
 import { TaggedCard } from '@/components/cards/CardRow';
 import type { Card } from '@/engine/cards/card';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { SPACE } from '@/theme/metrics';
 
-const VISIBLE_CARD_COUNT = 6;
-const CARD_WIDTH = 42;
+const SHORT_LAYOUT = { cardCount: 5, cardWidth: 50 };
+const TALL_LAYOUT = { cardCount: 4, cardWidth: 72 };
 
 interface RecentCardsProps {
   readonly cardsSeen: readonly Card[];
@@ -17,15 +18,16 @@ interface RecentCardsProps {
 
 /** The latest cards, newest on the right. With none, a face-down card. */
 export function RecentCards({ cardsSeen, display }: RecentCardsProps): ReactNode {
-  const cards = cardsSeen.slice(display === 'last' ? -1 : -VISIBLE_CARD_COUNT);
+  const { cardCount, cardWidth } = useIsTallWindow() ? TALL_LAYOUT : SHORT_LAYOUT;
+  const cards = cardsSeen.slice(display === 'last' ? -1 : -cardCount);
   const firstIndex = cardsSeen.length - cards.length;
   const CardComponent = display === 'tagged' ? TaggedCard : CardGraphic;
 
   return (
     <View role="group" aria-label="Latest cards" style={styles.row}>
-      {cards.length === 0 && <CardGraphic card={null} width={CARD_WIDTH} />}
+      {cards.length === 0 && <CardGraphic card={null} width={cardWidth} />}
       {cards.map((card, index) => (
-        <CardComponent key={firstIndex + index} card={card} width={CARD_WIDTH} />
+        <CardComponent key={firstIndex + index} card={card} width={cardWidth} />
       ))}
     </View>
   );

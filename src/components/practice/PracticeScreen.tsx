@@ -58,7 +58,7 @@ export function PracticeScreen(): ReactNode {
         <StatusMessage
           picture={<WelcomeCards />}
           title="No sessions yet"
-          message="Start one to keep the Hi-Lo count, play hands and see what each decision was worth."
+          message="Start one to keep the Hi-Lo count and see what each decision is worth."
         />
       )}
       {summaries.length > 0 && (

@@ -45,5 +45,6 @@ export function describePreset(preset: RulePreset): string {
       `${preset.penetration}% dealt`,
     );
   }
-  return parts.join(' · ');
+  // A line breaks between rules, never inside one.
+  return parts.map((part) => part.replace(' ', '\u00A0')).join(' · ');
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import type { LoadedSession } from '@/engine/session/sessionState';
@@ -12,10 +13,13 @@ interface LoadResult {
 /** Reads a finished session, and reads it again after it is edited or deleted. */
 export function useStoredSession(sessionId: string): LoadedSession | 'loading' | 'missing' {
   const loadSession = useHistory((state) => state.loadSession);
-  const summary = useHistory((state) => state.summaries.find(({ id }) => id === sessionId));
+  const revision = useHistory((state) => state.revision);
+  const isFocused = useIsFocused();
   const [result, setResult] = useState<LoadResult | null>(null);
 
   useEffect(() => {
+    // A screen that is closing after a deletion keeps its content until it is gone.
+    if (!isFocused) return undefined;
     let isCurrent = true;
     void loadSession(sessionId).then((loaded) => {
       if (isCurrent) setResult({ sessionId, loaded });
@@ -23,7 +27,7 @@ export function useStoredSession(sessionId: string): LoadedSession | 'loading' |
     return () => {
       isCurrent = false;
     };
-  }, [loadSession, sessionId, summary]);
+  }, [loadSession, sessionId, revision, isFocused]);
 
   if (result?.sessionId !== sessionId) return 'loading';
   return result.loaded ?? 'missing';

@@ -30,7 +30,7 @@ export async function openStores(services: Services): Promise<Stores> {
   toasts.getState().reportUnreadableRecords(data.unreadableRecordIds);
 
   const preferences = createPreferenceStore(data.settings);
-  const history = createHistoryStore(data.sessions, toasts, getActiveSessionId);
+  const history = createHistoryStore(data.sessions, toasts, getActiveSessionId, services.clock);
   const activeSession = createActiveSessionStore(data, services, history);
 
   function getActiveSessionId(): string | undefined {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import { Glyph, type GlyphName } from '@/components/common/Glyph';
+import { Tag } from '@/components/common/Tag';
 import { CaptionText, StrongText } from '@/components/common/Typography';
 import type { SessionType } from '@/engine/session/session';
 import type { SessionSummary } from '@/engine/session/summary';
@@ -14,39 +15,56 @@ const TYPE_GLYPHS: Readonly<Record<SessionType, GlyphName>> = {
   equity: 'percent',
 };
 
-function describeFigures({
-  drill,
-  handCount,
-  accuracy,
-  errorEv,
-  cardCount,
-  cellAttempts,
-}: SessionSummary): string {
-  const parts = [
-    drill ? formatQuantity(drill.items, 'question') : formatQuantity(handCount, 'hand'),
-  ];
-  if (accuracy === null) {
-    if (cardCount > 0) parts.push(formatQuantity(cardCount, 'card'));
-  } else {
-    parts.push(`${formatAccuracy(accuracy)} right`);
-    if (!drill || cellAttempts.length > 0)
-      parts.push(`Error EV\u00A0${formatEvMagnitude(errorEv)}`);
-  }
-  return parts.join(' · ');
+interface SessionRowContentProps {
+  readonly summary: SessionSummary;
+  /** Hides the grades, which an active session may not have revealed yet. */
+  readonly isInProgress?: boolean;
+}
+
+function RowFigures({ summary, isInProgress }: SessionRowContentProps): ReactNode {
+  const { drill, handCount, cardCount, accuracy, errorEv, cellAttempts } = summary;
+  const hasAccuracy = accuracy !== null && !isInProgress;
+  const hasErrorEv = hasAccuracy && (!drill || cellAttempts.length > 0);
+  return (
+    <CaptionText>
+      {drill ? formatQuantity(drill.items, 'question') : formatQuantity(handCount, 'hand')}
+      {!hasAccuracy && cardCount > 0 && ` · ${formatQuantity(cardCount, 'card')}`}
+      {hasAccuracy && (
+        <>
+          {' · '}
+          <StrongText size="sm" color={accuracy === 1 ? '$positive' : '$text'}>
+            {formatAccuracy(accuracy)}
+          </StrongText>
+          {' right'}
+        </>
+      )}
+      {hasErrorEv && (
+        <>
+          {' · Error\u00A0EV\u00A0'}
+          <StrongText size="sm" color={errorEv > 0 ? '$negative' : '$text'}>
+            {formatEvMagnitude(errorEv)}
+          </StrongText>
+        </>
+      )}
+    </CaptionText>
+  );
 }
 
 /** What a list row shows of a session. The caller makes it pressable. */
-export function SessionRowContent({ summary }: { readonly summary: SessionSummary }): ReactNode {
+export function SessionRowContent({ summary, isInProgress }: SessionRowContentProps): ReactNode {
   return (
-    <XStack flexGrow={1} flexShrink={1} alignItems="center" gap="$md">
-      <Glyph name={TYPE_GLYPHS[summary.type]} />
-      <YStack flex={1}>
-        <StrongText numberOfLines={1}>{summary.title}</StrongText>
-        <CaptionText>{describeFigures(summary)}</CaptionText>
-        <CaptionText size="xs" color="$muted" numberOfLines={1}>
-          {formatDateTime(summary.startedAt)} · {summary.presetName}
-        </CaptionText>
-      </YStack>
-    </XStack>
+    <YStack gap={2}>
+      <XStack alignItems="center" gap="$sm">
+        <Glyph name={TYPE_GLYPHS[summary.type]} size={16} />
+        <StrongText flexShrink={1} numberOfLines={1}>
+          {summary.title}
+        </StrongText>
+        {isInProgress && <Tag label="In progress" color="gold" isFilled />}
+      </XStack>
+      <RowFigures summary={summary} isInProgress={isInProgress} />
+      <CaptionText size="xs" color="$muted" numberOfLines={1}>
+        {formatDateTime(summary.startedAt)} · {summary.presetName}
+      </CaptionText>
+    </YStack>
   );
 }

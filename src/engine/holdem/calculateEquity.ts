@@ -22,10 +22,10 @@ export interface EquityReport {
   readonly categories: readonly CategoryShares[];
 }
 
-function* prepareTally({ combosBySeat, board }: Scenario): Task<Tally> {
+function* prepareTally({ combosBySeat }: Scenario): Task<Tally> {
   // The first tally builds the evaluator's tables, which is a batch of its own.
   yield 0;
-  const tally = createTally(combosBySeat.length, board);
+  const tally = createTally(combosBySeat.length);
   yield 0;
   return tally;
 }
@@ -40,11 +40,15 @@ function buildReport(
   };
 }
 
+export function buildExactReport(tally: Tally): EquityReport {
+  return buildReport(tally, { exact: true, margin: 0 });
+}
+
 /** `scenario` must come from a valid input. */
 export function* enumerateEquity(scenario: Scenario): Task<EquityReport> {
   const tally = yield* prepareTally(scenario);
   yield* enumerateDeals(scenario, tally);
-  return buildReport(tally, { exact: true, margin: 0 });
+  return buildExactReport(tally);
 }
 
 /** `scenario` must come from a valid input. */

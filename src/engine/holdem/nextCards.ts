@@ -1,24 +1,16 @@
 import type { SuitedCard } from '../cards/card';
 import type { Task } from '../tasks/task';
-import { enumerateEquity, sampleEquity } from './calculateEquity';
+import { sampleEquity } from './calculateEquity';
 import { sumValues } from './combinatorics';
-import { isEnumerationAffordable } from './enumeration/enumerateDeals';
 import type { EquityInput, EquityResult, HoldemDeal } from './equity';
 import { encodeCards } from './evaluator/cardSet';
 import { scoreCards } from './evaluator/evaluator';
-import { hasJointDeal } from './jointDeal';
 import { SAMPLE_SIZES } from './methods';
-import { runTaskAsPart } from './progress';
-import {
-  buildScenario,
-  FLOP_SIZE,
-  FULL_BOARD_SIZE,
-  hasOnlyKnownHands,
-  listUnseenCards,
-} from './scenario';
+import { addBoardCard, calculateCardResults, type CardResult } from './nextCardResults';
+import { scaleProgress } from './progress';
+import { buildScenario, FLOP_SIZE, FULL_BOARD_SIZE, hasOnlyKnownHands } from './scenario';
 import { assertValidInput } from './validation';
 
-const SAMPLES_PER_CARD = 4000;
 const ROUNDING_TOLERANCE = 1e-9;
 
 export interface NextCard {
@@ -47,20 +39,11 @@ export interface NextCardReport {
   readonly margin: number;
 }
 
-interface CardResult {
-  readonly card: SuitedCard;
-  readonly result: EquityResult;
-}
-
 type Standings = readonly SeatOuts['standing'][];
 
 /** True on the flop and the turn. */
 export function hasNextCard({ board }: HoldemDeal): boolean {
   return board.length >= FLOP_SIZE && board.length < FULL_BOARD_SIZE;
-}
-
-function addBoardCard(input: EquityInput, card: SuitedCard): EquityInput {
-  return { ...input, board: [...input.board, card] };
 }
 
 function listEquities(result: EquityResult): number[] {
@@ -128,35 +111,25 @@ export function* calculateNextCards(input: EquityInput): Task<NextCardReport> {
     throw new RangeError(`input.board must have 3 or 4 cards, received ${input.board.length}`);
   }
   yield 0;
-  const scenario = buildScenario(input);
-  // A two-card runout is enumerated once for each of its cards.
-  const exact = isEnumerationAffordable(scenario, scenario.runoutSize);
-  const unseenCards = listUnseenCards(input);
-  const partCount = unseenCards.length + 1;
+  const cardResults = yield* calculateCardResults(input);
+  const results = cardResults.map(({ result }) => result);
+  const exact = results.every((result) => result.exact);
 
-  const cardResults: CardResult[] = [];
-  for (const [cardIndex, card] of unseenCards.entries()) {
-    yield cardIndex / partCount;
-    const next = buildScenario(addBoardCard(input, card));
-    if (!hasJointDeal(next.combosBySeat)) continue;
-    const task = exact ? enumerateEquity(next) : sampleEquity(next, SAMPLES_PER_CARD);
-    const { result } = yield* runTaskAsPart(task, cardIndex, partCount);
-    cardResults.push({ card, result });
+  let standings: Standings;
+  if (hasOnlyKnownHands(input)) {
+    standings = getMadeHandStandings(input);
+  } else if (exact) {
+    standings = getMeanEquityStandings(results);
+  } else {
+    const task = sampleEquity(buildScenario(input), SAMPLE_SIZES.sample20k);
+    standings = getEquityStandings((yield* scaleProgress(task, 1, 1)).result);
   }
-
-  function* getCurrentStandings(): Task<Standings> {
-    if (hasOnlyKnownHands(input)) return getMadeHandStandings(input);
-    if (exact) return getMeanEquityStandings(cardResults.map(({ result }) => result));
-    const { result } = yield* sampleEquity(scenario, SAMPLE_SIZES.sample20k);
-    return getEquityStandings(result);
-  }
-  const standings = yield* runTaskAsPart(getCurrentStandings(), partCount - 1, partCount);
 
   return {
     cards: cardResults.map(({ card, result }) => ({ card, equities: listEquities(result) })),
     perSeat: listOuts(input, standings, cardResults),
     leadBasis: hasOnlyKnownHands(input) ? 'madeHand' : 'equity',
     exact,
-    margin: Math.max(...cardResults.map(({ result }) => result.margin)),
+    margin: Math.max(...results.map((result) => result.margin)),
   };
 }

@@ -1,14 +1,14 @@
 import type { Task } from '../tasks/task';
 
-/** Runs `task` as part `partIndex` of `partCount` equal parts, yielding the overall progress. */
-export function* runTaskAsPart<Result>(
+/** Runs `task` with its progress mapped onto [`start`, `end`]. */
+export function* scaleProgress<Result>(
   task: Task<Result>,
-  partIndex: number,
-  partCount: number,
+  start: number,
+  end: number,
 ): Task<Result> {
   let step = task.next();
   while (!step.done) {
-    yield (partIndex + step.value) / partCount;
+    yield start + (end - start) * step.value;
     step = task.next();
   }
   return step.value;

@@ -39,12 +39,20 @@ export function listUnseenCards({ seats, board, dead, variant }: EquityInput): S
   return buildDeck(variant).filter((card) => !knownIds.has(getCardId(card)));
 }
 
-function listSeatCombos({ cards, range }: Seat, unseen: CardSet): CardSet[] {
-  if (cards === null) {
-    return normalizeRange(range)
-      .flatMap(getHandCombos)
-      .filter((combo) => !hasOverlap(combo, ~unseen.lowMask, ~unseen.highMask));
+function listRangeCombos(range: readonly string[], unseen: CardSet): CardSet[] {
+  const seenLow = ~unseen.lowMask;
+  const seenHigh = ~unseen.highMask;
+  const combos: CardSet[] = [];
+  for (const code of normalizeRange(range)) {
+    for (const combo of getHandCombos(code)) {
+      if (!hasOverlap(combo, seenLow, seenHigh)) combos.push(combo);
+    }
   }
+  return combos;
+}
+
+function listSeatCombos({ cards, range }: Seat, unseen: CardSet): CardSet[] {
+  if (cards === null) return listRangeCombos(range, unseen);
   if (cards.length !== HOLE_CARD_COUNT) return [];
   return [getCardPair(getCardId(cards[0]), getCardId(cards[1]))];
 }

@@ -1,6 +1,6 @@
 import type { SeatEquity } from './equity';
-import { EMPTY_CARD_SET, SUIT_KEY_BITS, type CardSet } from './evaluator/cardSet';
-import { getEvaluator, NO_FLUSH_SUIT } from './evaluator/evaluator';
+import { EMPTY_CARD_SET, type CardSet } from './evaluator/cardSet';
+import { getEvaluator } from './evaluator/evaluator';
 import { CATEGORY_SHIFT, HAND_CATEGORIES, type HandCategory } from './evaluator/handScore';
 
 /** The fraction of deals in which a seat ends with each category. */
@@ -8,7 +8,7 @@ export type CategoryShares = Readonly<Record<HandCategory, number>>;
 
 export interface TallySeat {
   /** The cards that the seat holds in the showdowns recorded next. */
-  hole: CardSet;
+  cards: CardSet;
   readonly categoryCounts: Float64Array;
   readonly winnerBit: number;
   /** Following a link is faster than indexing an array on Hermes. */
@@ -28,26 +28,19 @@ export interface Tally {
     flushRanks: number,
     weight: number,
   ): void;
-  /** Records one deal in which three disjoint sets, possibly empty, complete the board. */
-  recordRunout(first: CardSet, second: CardSet, third: CardSet): void;
+  /** Records one deal whose board is the union of three disjoint sets, any of which may be empty. */
+  recordBoard(first: CardSet, second: CardSet, third: CardSet): void;
 }
 
-/** Returns the suit that five cards with this `suitKey` hold three or more of, if any. */
-export function getFlushSuit(suitKey: number): number {
-  // Adding 1 to each 3-bit count sets its top bit exactly when the count is 3 or more.
-  const topBit = (suitKey + 0o1111) & 0o4444;
-  return topBit === 0 ? NO_FLUSH_SUIT : (29 - Math.clz32(topBit)) / SUIT_KEY_BITS;
-}
-
-export function createTally(seatCount: number, board: CardSet): Tally {
-  const { scoreHand } = getEvaluator();
+export function createTally(seatCount: number): Tally {
+  const { scoreHand, flushSuits, flushScores, rankScores, rowOffsets, columns } = getEvaluator();
   const categoryShift = CATEGORY_SHIFT;
   const winnerCounts = new Float64Array(1 << seatCount);
   const seats: TallySeat[] = [];
   for (let seatIndex = seatCount - 1; seatIndex >= 0; seatIndex--) {
     const categoryCounts = new Float64Array(HAND_CATEGORIES.length);
     seats.unshift({
-      hole: EMPTY_CARD_SET,
+      cards: EMPTY_CARD_SET,
       categoryCounts,
       winnerBit: 1 << seatIndex,
       next: seats[0],
@@ -64,8 +57,13 @@ export function createTally(seatCount: number, board: CardSet): Tally {
   ) => {
     let bestScore = 0;
     let winners = 0;
-    for (let seat: TallySeat | undefined = firstSeat; seat; seat = seat.next) {
-      const score = scoreHand(seat.hole, lowKey, highKey, flushSuit, flushRanks);
+    for (let seat: TallySeat | undefined = firstSeat; seat !== undefined; seat = seat.next) {
+      const { cards } = seat;
+      // The table reads of `scoreHand`, inlined for speed. It is called only to fill an entry.
+      const score =
+        (flushSuit >= 0 && flushScores[flushRanks + cards.ranksBySuit[flushSuit]]) ||
+        rankScores[rowOffsets[lowKey + cards.lowKey] + columns[highKey + cards.highKey]] ||
+        scoreHand(cards, lowKey, highKey, flushSuit, flushRanks);
       seat.categoryCounts[score >> categoryShift] += weight;
       if (score > bestScore) {
         bestScore = score;
@@ -77,26 +75,25 @@ export function createTally(seatCount: number, board: CardSet): Tally {
     winnerCounts[winners] += weight;
   };
 
-  function recordRunout(first: CardSet, second: CardSet, third: CardSet): void {
-    const flushSuit = getFlushSuit(board.suitKey + first.suitKey + second.suitKey + third.suitKey);
+  function recordBoard(first: CardSet, second: CardSet, third: CardSet): void {
+    const flushSuit = flushSuits[first.suitKey + second.suitKey + third.suitKey];
     const flushRanks =
       flushSuit < 0
         ? 0
-        : board.ranksBySuit[flushSuit] +
-          first.ranksBySuit[flushSuit] +
+        : first.ranksBySuit[flushSuit] +
           second.ranksBySuit[flushSuit] +
           third.ranksBySuit[flushSuit];
-    const lowKey = board.lowKey + first.lowKey + second.lowKey + third.lowKey;
-    const highKey = board.highKey + first.highKey + second.highKey + third.highKey;
+    const lowKey = first.lowKey + second.lowKey + third.lowKey;
+    const highKey = first.highKey + second.highKey + third.highKey;
     recordShowdown(lowKey, highKey, flushSuit, flushRanks, 1);
   }
 
-  return { seats, winnerCounts, recordShowdown, recordRunout };
+  return { seats, winnerCounts, recordShowdown, recordBoard };
 }
 
 export function setHoleCards(tally: Tally, holes: readonly CardSet[]): void {
   tally.seats.forEach((seat, seatIndex) => {
-    seat.hole = holes[seatIndex];
+    seat.cards = holes[seatIndex];
   });
 }
 
@@ -107,16 +104,17 @@ export function countDeals(tally: Tally): number {
 export function getSeatEquities(tally: Tally): SeatEquity[] {
   const { seats, winnerCounts } = tally;
   const dealCount = countDeals(tally);
-  const tiedPots = seats.map(() => 0);
-  winnerCounts.forEach((count, winners) => {
-    if (count === 0) return;
-    const winningSeats = seats.filter((seat) => (seat.winnerBit & winners) !== 0);
-    if (winningSeats.length === 1) return;
-    for (const seat of winningSeats) tiedPots[seats.indexOf(seat)] += count / winningSeats.length;
-  });
-  return seats.map((seat, seatIndex) => {
-    const win = winnerCounts[seat.winnerBit] / dealCount;
-    const tie = tiedPots[seatIndex] / dealCount;
+  const splitSizes = [0];
+  for (let winners = 1; winners < winnerCounts.length; winners++) {
+    splitSizes.push(splitSizes[winners >> 1] + (winners & 1));
+  }
+  return seats.map(({ winnerBit }) => {
+    let tiedPots = 0;
+    for (let winners = splitSizes.length - 1; winners > winnerBit; winners--) {
+      if (winners & winnerBit) tiedPots += winnerCounts[winners] / splitSizes[winners];
+    }
+    const win = winnerCounts[winnerBit] / dealCount;
+    const tie = tiedPots / dealCount;
     return { win, tie, equity: win + tie };
   });
 }

@@ -3,7 +3,6 @@ import { countSubsets } from '@/engine/holdem/combinatorics';
 import { createCardSet, encodeCards, listCardPairs } from '@/engine/holdem/evaluator/cardSet';
 import { getEvaluator, scoreCards } from '@/engine/holdem/evaluator/evaluator';
 import { CATEGORY_SHIFT, HAND_CATEGORIES } from '@/engine/holdem/evaluator/handScore';
-import { getFlushSuit } from '@/engine/holdem/tally';
 import { createSeededRandom, shuffleItems } from '@/engine/random/random';
 
 import { getPheStrength, listSubsets } from './bruteForce';
@@ -14,12 +13,12 @@ describe('all 2,598,960 five-card hands', () => {
   const countsByScore: number[] = [];
 
   beforeAll(() => {
-    const { scoreHand } = getEvaluator();
+    const { scoreHand, flushSuits } = getEvaluator();
     const { cardIds } = encodeCards(DECK);
     const pairs = listCardPairs(cardIds);
     for (const tripleIds of listSubsets(cardIds, 3)) {
       const { lowKey, highKey, suitKey, ranksBySuit } = createCardSet(tripleIds);
-      const flushSuit = getFlushSuit(suitKey);
+      const flushSuit = flushSuits[suitKey];
       for (const pair of pairs.slice(0, countSubsets(tripleIds[0], 2))) {
         const score = scoreHand(pair, lowKey, highKey, flushSuit, ranksBySuit[flushSuit] ?? 0);
         countsByScore[score] = (countsByScore[score] ?? 0) + 1;
@@ -58,7 +57,13 @@ test.each([5, 6, 7])('orders random %i-card hands as phe does', (cardCount) => {
 describe('tables', () => {
   function measureTypedArrayBytes(runAction: () => void): number {
     let byteCount = 0;
-    for (const name of ['Uint8Array', 'Uint16Array', 'Int32Array', 'Float64Array'] as const) {
+    for (const name of [
+      'Int8Array',
+      'Uint8Array',
+      'Uint16Array',
+      'Int32Array',
+      'Float64Array',
+    ] as const) {
       const TypedArray = globalThis[name];
       jest.spyOn(globalThis, name).mockImplementation(((length: number) => {
         byteCount += length * TypedArray.BYTES_PER_ELEMENT;

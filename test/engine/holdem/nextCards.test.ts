@@ -51,21 +51,27 @@ test('dead cards and Spanish tens cannot come next', () => {
   expect(cards).toHaveLength(38);
 });
 
-test('a card that a range must hold cannot come next', () => {
-  const { cards } = runNextCards(['KsKh', 'AA'], { board: 'AsAd7c' });
-  expect(cards.filter(({ card }) => card.rank === 'A')).toEqual([]);
-});
+test.each([[['KsKh', 'AA']], [['KsKh', 'AA', 'QQ']]])(
+  'a card that a range of %j must hold cannot come next',
+  (seats) => {
+    const { cards } = runNextCards(seats, { board: 'AsAd7c' });
+    expect(cards.filter(({ card }) => card.rank === 'A')).toEqual([]);
+  },
+);
 
-test('each next card against a range equals a brute force', () => {
-  const input = buildInput(['AhQh', 'KK,77,AK'], { board: 'Ks7h2h' });
-  for (const { card, equities } of runTaskToCompletion(calculateNextCards(input)).cards) {
-    const { perSeat, dealCount } = calculateByBruteForce({
-      ...input,
-      board: [...input.board, card],
-    });
-    expect(equities[0]).toBeCloseTo((perSeat[0].wins + perSeat[0].ties) / dealCount, 10);
-  }
-});
+test.each([[['AhQh', 'KK,77,AK']], [['AhQh', 'KK,77', 'AKs']]])(
+  'each next card for %j equals a brute force',
+  (seats) => {
+    const input = buildInput(seats, { board: 'Ks7h2h' });
+    for (const { card, equities } of runTaskToCompletion(calculateNextCards(input)).cards) {
+      const { perSeat, dealCount } = calculateByBruteForce({
+        ...input,
+        board: [...input.board, card],
+      });
+      expect(equities[0]).toBeCloseTo((perSeat[0].wins + perSeat[0].ties) / dealCount, 10);
+    }
+  },
+);
 
 test('the outs against a range are the cards that make the seat the favourite', () => {
   const report = runNextCards(['8s8d', 'AK'], { board: 'Ks7h2c' });

@@ -2,7 +2,7 @@ import type { Task } from '@/engine/tasks/task';
 
 import { countSubsets } from '../combinatorics';
 import { EMPTY_CARD_SET, hasOverlap, type CardSet } from '../evaluator/cardSet';
-import { runTaskAsPart } from '../progress';
+import { scaleProgress } from '../progress';
 import { FULL_BOARD_SIZE, listRunouts, type Scenario } from '../scenario';
 import { addTally, createTally, setHoleCards, type Tally } from '../tally';
 import { sweepHeadsUp } from './headsUpSweep';
@@ -17,13 +17,15 @@ import { enumeratePreflopBoards } from './preflopBoards';
 
 // Costs are in showdowns.
 const PREFLOP_DEAL_COST = 45_000;
-const CANDIDATE_COST = 4;
+const CANDIDATE_COST = 8;
 const BATCH_COST = 1000;
 /** The most hand evaluations (showdowns times seats) for which enumeration is offered. */
 const MAX_EVALUATION_COUNT = 25_000_000;
 
-function canSweep({ combosBySeat, runoutSize }: Scenario): boolean {
-  return combosBySeat.length === 2 && runoutSize < FULL_BOARD_SIZE;
+/** True for two seats from the flop on, unless both hands are known. */
+export function shouldSweep(scenario: Scenario): boolean {
+  const { combosBySeat, runoutSize } = scenario;
+  return combosBySeat.length === 2 && runoutSize < FULL_BOARD_SIZE && countCandidates(scenario) > 1;
 }
 
 function estimateCost(scenario: Scenario): number {
@@ -39,7 +41,7 @@ function estimateCost(scenario: Scenario): number {
 
 /** `passCount` is the number of times that the caller will enumerate each deal. */
 export function isEnumerationAffordable(scenario: Scenario, passCount: number = 1): boolean {
-  if (canSweep(scenario)) return true;
+  if (shouldSweep(scenario)) return true;
   return passCount * estimateCost(scenario) * scenario.combosBySeat.length <= MAX_EVALUATION_COUNT;
 }
 
@@ -48,19 +50,25 @@ function* enumeratePreflopDeals(scenario: Scenario, tally: Tally): Task<void> {
   for (const [index, { deal, dealCount }] of dealClasses.entries()) {
     const heldIds = deal.holes.flatMap((hole) => hole.cardIds);
     const cardIds = scenario.unseen.cardIds.filter((cardId) => !heldIds.includes(cardId));
-    const classTally = createTally(deal.holes.length, scenario.board);
+    const classTally = createTally(deal.holes.length);
     setHoleCards(classTally, deal.holes);
-    yield* runTaskAsPart(enumeratePreflopBoards(classTally, cardIds), index, dealClasses.length);
+    const task = enumeratePreflopBoards(classTally, cardIds);
+    yield* scaleProgress(task, index / dealClasses.length, (index + 1) / dealClasses.length);
     addTally(tally, classTally, dealCount);
   }
 }
 
-function recordRunouts(tally: Tally, deal: HoleDeal, runouts: readonly CardSet[]): void {
+function recordRunouts(
+  tally: Tally,
+  deal: HoleDeal,
+  board: CardSet,
+  runouts: readonly CardSet[],
+): void {
   const { holes, lowMask, highMask } = deal;
   setHoleCards(tally, holes);
   for (const runout of runouts) {
     if (hasOverlap(runout, lowMask, highMask)) continue;
-    tally.recordRunout(runout, EMPTY_CARD_SET, EMPTY_CARD_SET);
+    tally.recordBoard(board, runout, EMPTY_CARD_SET);
   }
 }
 
@@ -71,13 +79,13 @@ function* enumeratePostflopDeals(scenario: Scenario, tally: Tally): Task<void> {
   for (let index = 0; index < candidateCount; index++) {
     if (index % batchSize === 0) yield index / candidateCount;
     const deal = getHoleDeal(scenario, index);
-    if (deal !== null) recordRunouts(tally, deal, runouts);
+    if (deal !== null) recordRunouts(tally, deal, scenario.board, runouts);
   }
 }
 
 /** Records every joint deal of hole cards with every completion of the board. */
 export function enumerateDeals(scenario: Scenario, tally: Tally): Task<void> {
   if (scenario.runoutSize === FULL_BOARD_SIZE) return enumeratePreflopDeals(scenario, tally);
-  if (canSweep(scenario) && countCandidates(scenario) > 1) return sweepHeadsUp(scenario, tally);
+  if (shouldSweep(scenario)) return sweepHeadsUp(scenario, () => [tally]);
   return enumeratePostflopDeals(scenario, tally);
 }

@@ -4,7 +4,7 @@ import { CARD_COUNT, type CardSet } from '../evaluator/cardSet';
 import { getEvaluator } from '../evaluator/evaluator';
 import { CATEGORY_SHIFT, SCORE_LIMIT } from '../evaluator/handScore';
 import { listRunouts, type Scenario } from '../scenario';
-import { getFlushSuit, type Tally } from '../tally';
+import type { Tally } from '../tally';
 
 /** A combo that either seat can hold. */
 interface Holding {
@@ -52,8 +52,7 @@ function countOpponents(counts: HoldingCounts, holding: Holding, isCounted: bool
   return total - byCard[holding.lowCardId] - byCard[holding.highCardId] + (isCounted ? 1 : 0);
 }
 
-function recordMatchups(tally: Tally, ascendingGroups: readonly ScoreGroup[]): void {
-  const [firstSeat, secondSeat] = tally.seats;
+function recordMatchups(tallies: readonly Tally[], ascendingGroups: readonly ScoreGroup[]): void {
   const firstCounts = { total: 0, byCard: new Int32Array(CARD_COUNT) };
   const secondCounts = { total: 0, byCard: new Int32Array(CARD_COUNT) };
   let winCount = 0;
@@ -81,22 +80,30 @@ function recordMatchups(tally: Tally, ascendingGroups: readonly ScoreGroup[]): v
       if (isInFirstRange) firstSeatCount += countOpponents(secondCounts, holding, isInSecondRange);
       if (isInSecondRange) secondSeatCount += countOpponents(firstCounts, holding, isInFirstRange);
     }
-    firstSeat.categoryCounts[score >> CATEGORY_SHIFT] += firstSeatCount;
-    secondSeat.categoryCounts[score >> CATEGORY_SHIFT] += secondSeatCount;
+    for (const { seats } of tallies) {
+      seats[0].categoryCounts[score >> CATEGORY_SHIFT] += firstSeatCount;
+      seats[1].categoryCounts[score >> CATEGORY_SHIFT] += secondSeatCount;
+    }
     matchupCount += firstSeatCount;
   }
-  tally.winnerCounts[firstSeat.winnerBit] += winCount;
-  tally.winnerCounts[secondSeat.winnerBit] += matchupCount - winOrTieCount;
-  tally.winnerCounts[firstSeat.winnerBit + secondSeat.winnerBit] += winOrTieCount - winCount;
+  for (const { seats, winnerCounts } of tallies) {
+    winnerCounts[seats[0].winnerBit] += winCount;
+    winnerCounts[seats[1].winnerBit] += matchupCount - winOrTieCount;
+    winnerCounts[seats[0].winnerBit + seats[1].winnerBit] += winOrTieCount - winCount;
+  }
 }
 
 /**
  * Records every deal of two seats from the flop on. Each runout scores each combo once and sweeps
  * the combos in score order, so the work grows with the sum of the range sizes, not their product.
+ * A runout's deals are recorded in each of the tallies that `getTallies` returns for it.
  */
-export function* sweepHeadsUp(scenario: Scenario, tally: Tally): Task<void> {
+export function* sweepHeadsUp(
+  scenario: Scenario,
+  getTallies: (runout: CardSet) => readonly Tally[],
+): Task<void> {
   const { board, unseen, runoutSize } = scenario;
-  const { scoreHand } = getEvaluator();
+  const { scoreHand, flushSuits } = getEvaluator();
   const holdings = listHoldings(scenario);
   // One more than the index of each score's group on the current board; 0 for no group.
   const groupNumbers = new Uint16Array(SCORE_LIMIT);
@@ -105,7 +112,7 @@ export function* sweepHeadsUp(scenario: Scenario, tally: Tally): Task<void> {
     const { lowMask, highMask } = runout;
     const lowKey = board.lowKey + runout.lowKey;
     const highKey = board.highKey + runout.highKey;
-    const flushSuit = getFlushSuit(board.suitKey + runout.suitKey);
+    const flushSuit = flushSuits[board.suitKey + runout.suitKey];
     const flushRanks =
       flushSuit < 0 ? 0 : board.ranksBySuit[flushSuit] + runout.ranksBySuit[flushSuit];
     const groups: ScoreGroup[] = [];
@@ -127,6 +134,6 @@ export function* sweepHeadsUp(scenario: Scenario, tally: Tally): Task<void> {
   const runouts = listRunouts(unseen.cardIds, runoutSize);
   for (let index = 0; index < runouts.length; index++) {
     yield index / runouts.length;
-    recordMatchups(tally, groupByScore(runouts[index]));
+    recordMatchups(getTallies(runouts[index]), groupByScore(runouts[index]));
   }
 }

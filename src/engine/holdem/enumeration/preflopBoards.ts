@@ -1,119 +1,104 @@
-import { RANKS } from '@/engine/cards/card';
 import type { Task } from '@/engine/tasks/task';
 
-import {
-  countCardsByRank,
-  getHighKey,
-  getLowKey,
-  getSuitIndex,
-  SUIT_COUNT,
-} from '../evaluator/cardSet';
+import { getSuitIndex, SUIT_COUNT } from '../evaluator/cardSet';
 import { getEvaluator, NO_FLUSH_SUIT } from '../evaluator/evaluator';
+import { CATEGORY_SHIFT, HAND_CATEGORIES } from '../evaluator/handScore';
 import { FULL_BOARD_SIZE } from '../scenario';
 import type { Tally } from '../tally';
+import { listRankMultisets } from './rankMultisets';
 
-const SHOWDOWNS_PER_BATCH = 1000;
+const MULTISETS_PER_BATCH = 400;
 
-interface RankMultiset {
-  readonly lowKey: number;
-  readonly highKey: number;
-  /** A mask of the ranks present. */
-  readonly ranks: number;
-  /** The number of card sets with these ranks. */
-  readonly weight: number;
-}
-
-/** Boards that give some seat a flush: each suited part with each offsuit part. */
-interface FlushBoards {
+/**
+ * Boards whose flushes have the same outcome: the same seats make one, of the same category, and
+ * the same seats make the best. The suited cards of any one of them can stand for all.
+ */
+interface FlushClass {
   readonly suitIndex: number;
-  readonly suitedParts: readonly RankMultiset[];
-  readonly offsuitParts: readonly RankMultiset[];
+  readonly ranks: number;
+  /** The number of these boards that have each multiset of ranks. */
+  readonly boardCounts: Uint16Array;
 }
 
-function listRankMultisets(cardIds: readonly number[], size: number): RankMultiset[] {
-  const supplies = countCardsByRank(cardIds);
-  const lowKeys = RANKS.map((_, rankIndex) => getLowKey(rankIndex));
-  const highKeys = RANKS.map((_, rankIndex) => getHighKey(rankIndex));
-  const multisets: RankMultiset[] = [];
-
-  function extendMultiset(base: RankMultiset, rankLimit: number, missingCount: number): void {
-    if (missingCount === 0) {
-      multisets.push(base);
-      return;
-    }
-    for (let rankIndex = 0; rankIndex < rankLimit; rankIndex++) {
-      const supply = supplies[rankIndex];
-      const ranks = base.ranks + (1 << rankIndex);
-      let { lowKey, highKey, weight } = base;
-      for (let copies = 1; copies <= missingCount && copies <= supply; copies++) {
-        lowKey += lowKeys[rankIndex];
-        highKey += highKeys[rankIndex];
-        weight = (weight * (supply - copies + 1)) / copies;
-        extendMultiset({ lowKey, highKey, ranks, weight }, rankIndex, missingCount - copies);
-      }
-    }
+function getFlushOutcome({ seats }: Tally, suitIndex: number, boardRanks: number): number {
+  const { flushScores } = getEvaluator();
+  let categories = 0;
+  let bestScore = 0;
+  let winners = 0;
+  for (const { cards, winnerBit } of seats) {
+    const score = flushScores[boardRanks + cards.ranksBySuit[suitIndex]];
+    categories = categories * HAND_CATEGORIES.length + (score >> CATEGORY_SHIFT);
+    if (score < bestScore) continue;
+    winners = score > bestScore ? winnerBit : winners + winnerBit;
+    bestScore = score;
   }
-
-  extendMultiset({ lowKey: 0, highKey: 0, ranks: 0, weight: 1 }, supplies.length, size);
-  return multisets;
-}
-
-function listFlushBoards(
-  tally: Tally,
-  cardIds: readonly number[],
-  suitIndex: number,
-): FlushBoards[] {
-  const isSuited = (cardId: number): boolean => getSuitIndex(cardId) === suitIndex;
-  const suitedIds = cardIds.filter(isSuited);
-  const offsuitIds = cardIds.filter((cardId) => !isSuited(cardId));
-  const heldCounts = tally.seats.map(({ hole }) => hole.cardIds.filter(isSuited).length);
-  return Array.from({ length: Math.max(...heldCounts) + 1 }, (_, offsuitCount) => ({
-    suitIndex,
-    suitedParts: listRankMultisets(suitedIds, FULL_BOARD_SIZE - offsuitCount),
-    offsuitParts: listRankMultisets(offsuitIds, offsuitCount),
-  }));
+  return (categories << seats.length) + winners;
 }
 
 /**
- * Records every five-card board of `cardIds` for the hole cards set in `tally`. Only the suit that
- * completes a flush matters, so boards that differ in other suits are one weighted showdown.
+ * Records every five-card board of `cardIds` for the hole cards set in `tally`. Boards with the
+ * same ranks and the same flush outcome are one weighted showdown.
  */
 export function* enumeratePreflopBoards(tally: Tally, cardIds: readonly number[]): Task<void> {
   const { recordShowdown } = tally;
-  const { getMultisetIndex, multisetCount } = getEvaluator();
-  const flushBoardCounts = new Uint16Array(multisetCount);
+  const { rankScores, rowOffsets, columns } = getEvaluator();
+  const boards = listRankMultisets(cardIds, FULL_BOARD_SIZE);
+  const boardIndices = new Uint16Array(rankScores.length);
+  boards.forEach(({ lowKey, highKey }, index) => {
+    boardIndices[rowOffsets[lowKey] + columns[highKey]] = index;
+  });
+  const classesByOutcome = new Map<number, FlushClass>();
 
-  function recordFlushBoards({ suitIndex, offsuitParts }: FlushBoards, suited: RankMultiset): void {
-    const { lowKey: suitedLowKey, highKey: suitedHighKey, ranks } = suited;
-    for (let index = offsuitParts.length - 1; index >= 0; index--) {
-      const offsuit = offsuitParts[index];
-      const { weight } = offsuit;
-      const lowKey = suitedLowKey + offsuit.lowKey;
-      const highKey = suitedHighKey + offsuit.highKey;
-      recordShowdown(lowKey, highKey, suitIndex, ranks, weight);
-      flushBoardCounts[getMultisetIndex(lowKey, highKey)] += weight;
+  function getFlushClass(suitIndex: number, ranks: number): FlushClass {
+    const outcome = getFlushOutcome(tally, suitIndex, ranks);
+    let flushClass = classesByOutcome.get(outcome);
+    if (flushClass === undefined) {
+      flushClass = { suitIndex, ranks, boardCounts: new Uint16Array(boards.length) };
+      classesByOutcome.set(outcome, flushClass);
     }
+    return flushClass;
   }
 
-  function recordOtherBoards({ lowKey, highKey, weight }: RankMultiset): void {
-    const flushBoardCount = flushBoardCounts[getMultisetIndex(lowKey, highKey)];
-    recordShowdown(lowKey, highKey, NO_FLUSH_SUIT, 0, weight - flushBoardCount);
-  }
-
-  const stageCount = SUIT_COUNT + 1;
-  for (let suitIndex = 0; suitIndex < SUIT_COUNT; suitIndex++) {
-    for (const boards of listFlushBoards(tally, cardIds, suitIndex)) {
-      const batchSize = Math.ceil(SHOWDOWNS_PER_BATCH / (boards.offsuitParts.length + 1));
-      for (let start = 0; start < boards.suitedParts.length; start += batchSize) {
-        const batch = boards.suitedParts.slice(start, start + batchSize);
-        batch.forEach((suited) => recordFlushBoards(boards, suited));
-        yield suitIndex / stageCount;
+  function countFlushBoards(suitIndex: number): void {
+    const isSuited = (cardId: number): boolean => getSuitIndex(cardId) === suitIndex;
+    const suitedIds = cardIds.filter(isSuited);
+    const offsuitIds = cardIds.filter((cardId) => !isSuited(cardId));
+    const heldCounts = tally.seats.map(({ cards }) => cards.cardIds.filter(isSuited).length);
+    for (let offsuitCount = Math.max(...heldCounts); offsuitCount >= 0; offsuitCount--) {
+      const offsuitParts = listRankMultisets(offsuitIds, offsuitCount);
+      const suitedParts = listRankMultisets(suitedIds, FULL_BOARD_SIZE - offsuitCount);
+      for (const { lowKey, highKey, ranks } of suitedParts) {
+        const { boardCounts } = getFlushClass(suitIndex, ranks);
+        for (const offsuit of offsuitParts) {
+          const multisetIndex =
+            rowOffsets[lowKey + offsuit.lowKey] + columns[highKey + offsuit.highKey];
+          boardCounts[boardIndices[multisetIndex]] += offsuit.weight;
+        }
       }
     }
   }
-  const multisets = listRankMultisets(cardIds, FULL_BOARD_SIZE);
-  for (let start = 0; start < multisets.length; start += SHOWDOWNS_PER_BATCH) {
-    yield SUIT_COUNT / stageCount;
-    multisets.slice(start, start + SHOWDOWNS_PER_BATCH).forEach(recordOtherBoards);
+
+  function recordBoards(start: number, end: number): void {
+    const flushClasses = [...classesByOutcome.values()];
+    for (let index = start; index < end; index++) {
+      const { lowKey, highKey, weight } = boards[index];
+      let noFlushCount = weight;
+      for (const flushClass of flushClasses) {
+        const boardCount = flushClass.boardCounts[index];
+        if (boardCount === 0) continue;
+        recordShowdown(lowKey, highKey, flushClass.suitIndex, flushClass.ranks, boardCount);
+        noFlushCount -= boardCount;
+      }
+      recordShowdown(lowKey, highKey, NO_FLUSH_SUIT, 0, noFlushCount);
+    }
+  }
+
+  for (let suitIndex = 0; suitIndex < SUIT_COUNT; suitIndex++) {
+    yield 0;
+    countFlushBoards(suitIndex);
+  }
+  for (let start = 0; start < boards.length; start += MULTISETS_PER_BATCH) {
+    yield start / boards.length;
+    recordBoards(start, Math.min(start + MULTISETS_PER_BATCH, boards.length));
   }
 }

@@ -1,5 +1,14 @@
-import { getLowKey, LOW_RANK_COUNT, RANK_COUNT, SUIT_COUNT, type CardSet } from './cardSet';
-import { createScoringRules } from './handScore';
+import { SUITS } from '@/engine/cards/card';
+
+import {
+  getLowKey,
+  LOW_RANK_COUNT,
+  RANK_COUNT,
+  SUIT_COUNT,
+  SUIT_KEY_BITS,
+  type CardSet,
+} from './cardSet';
+import { createScoringRules, type ScoringRules } from './handScore';
 
 export const NO_FLUSH_SUIT = -1;
 
@@ -19,9 +28,16 @@ export interface Evaluator {
     flushSuit: number,
     flushRanks: number,
   ): number;
-  /** Maps each multiset of up to seven ranks to its own index below `multisetCount`. */
-  getMultisetIndex(lowKey: number, highKey: number): number;
-  readonly multisetCount: number;
+  /** By the `suitKey` of up to five cards: the suit with three or more, or `NO_FLUSH_SUIT`. */
+  readonly flushSuits: Int8Array;
+  readonly flushScores: ScoringRules['flushScores'];
+  /**
+   * One entry for each multiset of up to seven ranks, at `rowOffsets[lowKey] + columns[highKey]`.
+   * An entry is 0 until `scoreHand` first needs it.
+   */
+  readonly rankScores: Uint16Array;
+  readonly rowOffsets: Int32Array;
+  readonly columns: Uint16Array;
 }
 
 interface RankKeys {
@@ -52,6 +68,18 @@ function listRankKeys(rankCount: number): RankKeys {
   return { keysByCardCount, layers };
 }
 
+function buildFlushSuits(): Int8Array {
+  const flushSuits = new Int8Array(1 << (SUIT_COUNT * SUIT_KEY_BITS)).fill(NO_FLUSH_SUIT);
+  const suitKeys = SUITS.map((_, suitIndex) => 1 << (suitIndex * SUIT_KEY_BITS));
+  suitKeys.forEach((suitKey, suitIndex) => {
+    for (const fourthKey of [0, ...suitKeys]) {
+      for (const fifthKey of [0, ...suitKeys])
+        flushSuits[3 * suitKey + fourthKey + fifthKey] = suitIndex;
+    }
+  });
+  return flushSuits;
+}
+
 function createEvaluator(): Evaluator {
   const { flushScores, scoreRanks } = createScoringRules();
   const { keysByCardCount: lowKeys, layers: lowLayers } = listRankKeys(LOW_RANK_COUNT);
@@ -73,10 +101,6 @@ function createEvaluator(): Evaluator {
   }
   const rankScores = new Uint16Array(multisetCount);
 
-  function getMultisetIndex(lowKey: number, highKey: number): number {
-    return rowOffsets[lowKey] + columns[highKey];
-  }
-
   function joinLayer(low: number, high: number): number {
     return (low & LAYER_MASK) + ((high & LAYER_MASK) << LOW_RANK_COUNT);
   }
@@ -90,7 +114,7 @@ function createEvaluator(): Evaluator {
       joinLayer(low >> (2 * LAYER_BITS), high >> (2 * LAYER_BITS)),
       joinLayer(low >> (3 * LAYER_BITS), high >> (3 * LAYER_BITS)),
     );
-    rankScores[getMultisetIndex(lowKey, highKey)] = score;
+    rankScores[rowOffsets[lowKey] + columns[highKey]] = score;
     return score;
   }
 
@@ -106,7 +130,7 @@ function createEvaluator(): Evaluator {
     );
   };
 
-  return { scoreHand, getMultisetIndex, multisetCount };
+  return { scoreHand, flushSuits: buildFlushSuits(), flushScores, rankScores, rowOffsets, columns };
 }
 
 /** Builds the index tables on the first call. Scores are filled in as hands are met. */

@@ -20,6 +20,9 @@ interface HandPattern extends RankPair {
   readonly suffix: string;
 }
 
+/** Above any readable term. It bounds the backtracking of the patterns below. */
+const MAX_TERM_LENGTH = 48;
+
 // Terms are matched in upper case.
 const ANY_HAND_PATTERN = /^(?:RANDOM|ANY(?: TWO(?: CARDS)?|2)?|ALL|ATC|\*\*?|XX([SO])?)$/;
 const ANY_KICKER_PATTERN = /^([3-9TJQKA])[X*]([SO]?)$/;
@@ -97,6 +100,7 @@ function expandPercentBand(
 
 /** Reads one term of a range, such as "ATs+", "99-66", "Kxs" or "15%". */
 export function parseRangeTerm(term: string, variant: DeckVariant): TermResult {
+  if (term.length > MAX_TERM_LENGTH) return 'bad-token';
   const unweighted = term.toUpperCase().replace(FULL_WEIGHT_PATTERN, '');
   const percent = PERCENT_PATTERN.exec(unweighted);
   if (percent) return expandPercentBand(Number(percent[1] ?? 0), Number(percent[2]), variant);

@@ -1,83 +1,120 @@
-import type { RandomSource } from '@/engine/random/random';
-
 import type { CardSet } from '../evaluator/cardSet';
-import type { TallySeat } from '../tally';
-import type { DealNode } from './dealGraph';
-import type { RankGroup } from './rankGroups';
+import { CONGRUENTIAL, STATE_COUNT } from './congruential';
+import type { DealEdge, DealNode } from './dealGraph';
 
-/** Draws the cards of one deal at a time, and remembers which cards that deal has used. */
-export interface CardDrawer {
-  /**
-   * Starts a new deal and gives each seat a combo along one random path from `root`. Returns null
-   * on success, or the group whose slot was empty, in which case the deal must be discarded.
-   */
-  tryDealRanges(root: DealNode): RankGroup | null;
-  /** Draws uniformly among the `candidates` with no used card. There must be one. */
-  drawFreeCards(candidates: readonly CardSet[]): CardSet;
+/** Receives drawn cards: a seat, or a part of the board. */
+export interface DrawTarget {
+  cards: CardSet;
 }
 
-function findFreeCombo(
-  combos: readonly CardSet[],
-  freeIndex: number,
+/** A uniform choice among `candidates`. */
+export interface Draw {
+  readonly candidates: readonly CardSet[];
+  readonly target: DrawTarget;
+  /**
+   * Whether a clash repeats only this draw, instead of discarding the deal. That is unbiased only
+   * if the number of free candidates is the same after all earlier draws, as it is for the board.
+   */
+  readonly canRepeat: boolean;
+}
+
+export interface DealPlan {
+  /** Dealt first, along one random path from `root`. */
+  readonly graphSeats: readonly DrawTarget[];
+  readonly root: DealNode;
+  readonly draws: readonly Draw[];
+}
+
+/** Attempts one deal. Returns null on success, or the blocked combo that discarded the deal. */
+export type CardDrawer = () => CardSet | null;
+
+interface LinkedDraw extends Draw {
+  readonly candidatesPerState: number;
+  readonly next: LinkedDraw | undefined;
+}
+
+// Overlap tests are written out in this file because Hermes does not inline `hasOverlap`.
+
+/** The nth blocked combo that has a slot gives it up to the nth free combo that has none. */
+function findSubstitute(
+  { combos, slotCount }: DealEdge,
+  slotIndex: number,
   usedLow: number,
   usedHigh: number,
 ): CardSet | undefined {
-  let skipCount = freeIndex;
-  for (let index = combos.length - 1; index >= 0; index--) {
+  let skipCount = 0;
+  for (let index = 0; index < slotIndex; index++) {
+    const combo = combos[index];
+    if (combo.lowMask & usedLow || combo.highMask & usedHigh) skipCount++;
+  }
+  for (let index = combos.length - 1; index >= slotCount; index--) {
     const combo = combos[index];
     if (combo.lowMask & usedLow || combo.highMask & usedHigh) continue;
-    if (skipCount < 1) return combo;
+    if (skipCount === 0) return combo;
     skipCount--;
   }
   return undefined;
 }
 
-// Overlap tests are written out in this file because Hermes does not inline `hasOverlap`.
-export function createCardDrawer(seats: readonly TallySeat[], random: RandomSource): CardDrawer {
-  const seatCount = seats.length;
-  let usedLow = 0;
-  let usedHigh = 0;
+function linkDraw(
+  next: LinkedDraw | undefined,
+  { candidates, target, canRepeat }: Draw,
+): LinkedDraw {
+  return {
+    candidates,
+    target,
+    canRepeat,
+    candidatesPerState: candidates.length / STATE_COUNT,
+    next,
+  };
+}
 
-  function tryDealRanges(root: DealNode): RankGroup | null {
+export function createCardDrawer({ graphSeats, root, draws }: DealPlan, seed: number): CardDrawer {
+  const firstDraw = draws.reduceRight<LinkedDraw | undefined>(linkDraw, undefined);
+  const seatCount = graphSeats.length;
+  let savedState = seed;
+
+  return () => {
+    const { multiplier, increment } = CONGRUENTIAL;
+    let state = savedState;
     let node = root;
-    let heldLow = 0;
-    let heldHigh = 0;
+    let usedLow = 0;
+    let usedHigh = 0;
     for (let seatIndex = 0; seatIndex < seatCount; seatIndex++) {
-      const position = random();
-      let edge = node.buckets[(position * node.bucketCount) | 0];
-      while (position >= edge.end && edge.nextEdge) edge = edge.nextEdge;
-      const { start, end, slotCount, group } = edge;
-      const { combos } = group;
-      const slotIndex = (((position - start) / (end - start)) * slotCount) | 0;
-      // With a slot for every combo, a blocked combo is an empty slot and no search is needed.
-      const combo =
-        slotCount < combos.length
-          ? findFreeCombo(combos, slotIndex, heldLow, heldHigh)
-          : combos[slotIndex];
-      if (!combo) return group;
-      const { lowMask, highMask } = combo;
-      if (lowMask & heldLow || highMask & heldHigh) return group;
-      heldLow += lowMask;
-      heldHigh += highMask;
-      seats[seatIndex].hole = combo;
+      state = (state * multiplier + increment) >>> 0;
+      let edge = node.buckets[state >>> node.bucketShift];
+      while (state >= edge.end && edge.nextEdge) edge = edge.nextEdge;
+      const slotIndex = ((state - edge.start) / edge.statesPerSlot) | 0;
+      let combo = edge.combos[slotIndex];
+      if (combo.lowMask & usedLow || combo.highMask & usedHigh) {
+        const substitute =
+          edge.hasSubstitutes && findSubstitute(edge, slotIndex, usedLow, usedHigh);
+        if (!substitute) {
+          savedState = state;
+          return combo;
+        }
+        combo = substitute;
+      }
+      usedLow += combo.lowMask;
+      usedHigh += combo.highMask;
+      graphSeats[seatIndex].cards = combo;
       node = edge.target;
     }
-    usedLow = heldLow;
-    usedHigh = heldHigh;
-    return null;
-  }
-
-  function drawFreeCards(candidates: readonly CardSet[]): CardSet {
-    const candidateCount = candidates.length;
-    for (;;) {
-      const cards = candidates[(random() * candidateCount) | 0];
+    for (let draw = firstDraw; draw !== undefined;) {
+      state = (state * multiplier + increment) >>> 0;
+      const cards = draw.candidates[(state * draw.candidatesPerState) | 0];
       const { lowMask, highMask } = cards;
-      if (lowMask & usedLow || highMask & usedHigh) continue;
+      if (lowMask & usedLow || highMask & usedHigh) {
+        if (draw.canRepeat) continue;
+        savedState = state;
+        return cards;
+      }
       usedLow += lowMask;
       usedHigh += highMask;
-      return cards;
+      draw.target.cards = cards;
+      draw = draw.next;
     }
-  }
-
-  return { tryDealRanges, drawFreeCards };
+    savedState = state;
+    return null;
+  };
 }

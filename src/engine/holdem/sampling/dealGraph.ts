@@ -1,26 +1,30 @@
 import type { Task } from '@/engine/tasks/task';
 
-import { SUIT_COUNT } from '../evaluator/cardSet';
+import { SUIT_COUNT, type CardSet } from '../evaluator/cardSet';
+import { STATE_COUNT } from './congruential';
 import { getFreeComboBound, type RankGroup } from './rankGroups';
 
 const EDGES_PER_BATCH = 1000;
-const BUCKETS_PER_EDGE = 2;
 
 /** A seat about to be dealt, given how many cards of each tracked rank earlier seats hold. */
 export interface DealNode {
   /** The number of slot sequences that deal this seat and all later ones. */
   readonly weight: number;
-  /** The first edge that reaches into each of `bucketCount` equal parts of [0, 1). */
+  /** The first edge that reaches into each value of `state >>> bucketShift`. */
   readonly buckets: readonly DealEdge[];
-  readonly bucketCount: number;
+  readonly bucketShift: number;
 }
 
-/** The choice of a rank group. It owns [start, end) of [0, 1), cut into equal slots. */
+/** The choice of a rank group. It owns the random states in [start, end), cut into equal slots. */
 export interface DealEdge {
   readonly start: number;
   readonly end: number;
   readonly slotCount: number;
-  readonly group: RankGroup;
+  readonly statesPerSlot: number;
+  /** The first `slotCount` have a slot each. */
+  readonly combos: readonly CardSet[];
+  /** Whether there are more combos than slots. */
+  readonly hasSubstitutes: boolean;
   readonly target: DealNode;
   nextEdge: DealEdge | undefined;
 }
@@ -30,29 +34,40 @@ export interface DealGraph {
   readonly edgeCount: number;
 }
 
-type Choice = Pick<DealEdge, 'group' | 'slotCount' | 'target'>;
+type Choice = Pick<DealEdge, 'combos' | 'slotCount' | 'target'>;
 
-const FINAL_NODE: DealNode = { weight: 1, buckets: [], bucketCount: 0 };
+export const FINAL_NODE: DealNode = { weight: 1, buckets: [], bucketShift: 0 };
 
 function createNode(choices: readonly Choice[]): DealNode {
   const weight = choices.reduce(
     (total, choice) => total + choice.slotCount * choice.target.weight,
     0,
   );
-  const bucketCount = choices.length * BUCKETS_PER_EDGE;
+  // Two to four buckets per edge, so that most draws find their edge without a step.
+  const bucketShift = Math.clz32(choices.length) - 1;
+  const statesPerBucket = 2 ** bucketShift;
   const buckets: DealEdge[] = [];
   let previousEdge: DealEdge | undefined;
   let cumulativeWeight = 0;
-  for (const { group, slotCount, target } of choices) {
-    const start = cumulativeWeight / weight;
+  for (const { combos, slotCount, target } of choices) {
+    const start = previousEdge?.end ?? 0;
     cumulativeWeight += slotCount * target.weight;
-    const end = cumulativeWeight / weight;
-    const edge = { start, end, slotCount, group, target, nextEdge: undefined };
+    const end = Math.round((cumulativeWeight / weight) * STATE_COUNT);
+    const edge: DealEdge = {
+      start,
+      end,
+      slotCount,
+      statesPerSlot: (end - start) / slotCount,
+      combos,
+      hasSubstitutes: combos.length > slotCount,
+      target,
+      nextEdge: undefined,
+    };
     if (previousEdge) previousEdge.nextEdge = edge;
     previousEdge = edge;
-    while (buckets.length < end * bucketCount) buckets.push(edge);
+    while (buckets.length * statesPerBucket < end) buckets.push(edge);
   }
-  return { weight, buckets, bucketCount };
+  return { weight, buckets, bucketShift };
 }
 
 /**
@@ -90,7 +105,7 @@ export function* buildDealGraph(
       const targetKey = key + rankKeys[group.lowRank] + rankKeys[group.highRank];
       let target = isLastSeat ? FINAL_NODE : nodesBySeat[seatIndex + 1].get(targetKey);
       target ??= yield* buildNode(seatIndex + 1, targetKey, takeCards(supplies, group));
-      if (target.weight > 0) choices.push({ group, slotCount, target });
+      if (target.weight > 0) choices.push({ combos: group.combos, slotCount, target });
     }
     const node = createNode(choices);
     nodesBySeat[seatIndex].set(key, node);
@@ -102,6 +117,6 @@ export function* buildDealGraph(
     return node;
   }
 
-  const root = groupsBySeat.length > 0 ? yield* buildNode(0, 0, initialSupplies) : FINAL_NODE;
+  const root = yield* buildNode(0, 0, initialSupplies);
   return { root, edgeCount };
 }

@@ -1,4 +1,4 @@
-import type { RandomSource } from '@/engine/random/random';
+import { pickSeed, type RandomSource } from '@/engine/random/random';
 
 import { countSubsets } from '../combinatorics';
 import {
@@ -10,6 +10,7 @@ import {
 } from '../evaluator/cardSet';
 import { FULL_BOARD_SIZE, listRunouts, type Scenario } from '../scenario';
 import { setHoleCards, type Tally } from '../tally';
+import { CONGRUENTIAL, STATE_COUNT } from './congruential';
 
 /** Records `dealCount` random deals. Calls are independent of each other. */
 export type Dealer = (dealCount: number) => void;
@@ -43,7 +44,7 @@ function createPreflopDealer(
   tally: Tally,
   random: RandomSource,
 ): Dealer {
-  const { recordRunout } = tally;
+  const { recordBoard } = tally;
   const singles = listRunouts(cardIds, 1);
   const pairs = listRunouts(cardIds, 2);
   const tripleCounts = cardIds.map((_, cardCount) => countSubsets(cardCount, 3));
@@ -56,18 +57,22 @@ function createPreflopDealer(
     const stratumSize = boardCount / dealCount;
     let blockIndex = 0;
     let block = blocks[0];
+    const { multiplier, increment } = CONGRUENTIAL;
+    let state = pickSeed(random);
     for (let stratum = 0; stratum < dealCount; stratum++) {
-      const boardIndex = ((stratum + random()) * stratumSize) | 0;
+      state = (state * multiplier + increment) >>> 0;
+      const boardIndex = ((stratum + state / STATE_COUNT) * stratumSize) | 0;
       while (boardIndex >= block.end) block = blocks[++blockIndex];
       const tripleIndex = boardIndex - block.start;
       const thirdIndex = thirdIndices[tripleIndex];
       const firstPair = pairs[tripleIndex - tripleCounts[thirdIndex]];
-      recordRunout(firstPair, singles[thirdIndex], block.lastPair);
+      recordBoard(firstPair, singles[thirdIndex], block.lastPair);
     }
   };
 }
 
 function createPostflopDealer(
+  board: CardSet,
   runouts: readonly CardSet[],
   tally: Tally,
   random: RandomSource,
@@ -76,7 +81,7 @@ function createPostflopDealer(
     const stratumSize = runouts.length / dealCount;
     for (let stratum = 0; stratum < dealCount; stratum++) {
       const runout = runouts[((stratum + random()) * stratumSize) | 0];
-      tally.recordRunout(runout, EMPTY_CARD_SET, EMPTY_CARD_SET);
+      tally.recordBoard(board, runout, EMPTY_CARD_SET);
     }
   };
 }
@@ -104,5 +109,10 @@ export function createKnownHandsDealer(
     );
   return scenario.runoutSize === FULL_BOARD_SIZE
     ? createPreflopDealer(cardIds, tally, random)
-    : createPostflopDealer(listRunouts(cardIds, scenario.runoutSize), tally, random);
+    : createPostflopDealer(
+        scenario.board,
+        listRunouts(cardIds, scenario.runoutSize),
+        tally,
+        random,
+      );
 }

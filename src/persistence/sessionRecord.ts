@@ -4,6 +4,7 @@ import { RECORD_ID_PATTERN } from '@/engine/random/recordId';
 import { SESSION_LIMITS, SESSION_TYPES, type Session } from '@/engine/session/session';
 import { replaySession, type LoadedSession } from '@/engine/session/sessionState';
 import type { SavedEquity, Step } from '@/engine/session/step';
+import { replayTable } from '@/engine/table/replayTable';
 import { DEALING_PACES, HELP_LEVELS, MAX_SPOT_COUNT } from '@/engine/table/tableConfig';
 
 import { decodeDrill, drillRecordSchema, encodeDrill } from './drillRecord';
@@ -87,6 +88,9 @@ export function decodeSession(sessionId: string, value: unknown): LoadedSession 
     throw new SyntaxError(`sessionId "${sessionId}" does not match ${RECORD_ID_PATTERN}`);
   }
   const record = sessionRecordSchema.parse(value);
+  const steps = decodeSteps(record);
+  // Only an unfinished session deals from its seed again, so History skips this replay.
+  if (record.table && record.endedAt === null) replayTable(record.preset, record.table, steps);
   return replaySession({
     id: sessionId,
     type: record.type,
@@ -95,7 +99,7 @@ export function decodeSession(sessionId: string, value: unknown): LoadedSession 
     notes: record.notes ?? '',
     startedAt: record.startedAt,
     endedAt: record.endedAt,
-    steps: decodeSteps(record),
+    steps,
     isExactCards: record.exactCards ?? false,
     isCountHidden: record.countHidden ?? false,
     table: record.table ?? null,

@@ -1,4 +1,4 @@
-import type { Action, Situation } from '../blackjack/actions';
+import type { Situation } from '../blackjack/actions';
 import { formatCellKey, getCellAddress, type CellKey } from '../blackjack/chartCell';
 import type { ActionEvs, BlackjackEvaluation, EstimateReason } from '../blackjack/evaluation';
 import { getTenDensity, type RankCounts } from '../shoe/shoe';
@@ -40,7 +40,11 @@ function roundEvLoss(evLoss: number): number {
   return Math.round(evLoss * EV_LOSS_SCALE) / EV_LOSS_SCALE || 0;
 }
 
-function getActionEv(actionEvs: ActionEvs, action: Action): number {
+function getActionEv(actionEvs: ActionEvs, action: DecisionChoice): number {
+  if (action === 'playOn') {
+    const { surrender, ...playEvs } = actionEvs;
+    return Math.max(...Object.values(playEvs));
+  }
   const ev = actionEvs[action];
   if (ev === undefined) throw new RangeError(`actionEvs has no entry for action "${action}"`);
   return ev;
@@ -49,10 +53,11 @@ function getActionEv(actionEvs: ActionEvs, action: Action): number {
 /** Grades `action` against `evaluation`, which must be the evaluation of `situation`. */
 export function createDecisionStep(
   situation: Situation,
-  action: Action,
+  action: DecisionChoice,
   evaluation: BlackjackEvaluation,
 ): DecisionStep {
-  const correctAction = evaluation.chartAction;
+  const { chartAction } = evaluation;
+  const correctAction = action === 'playOn' && chartAction !== 'surrender' ? action : chartAction;
   const step = { situation, action, correctAction, isHinted: false, isDeleted: false };
   if (evaluation.kind === 'estimated') {
     return { kind: 'decision', ...step, evLoss: null, estimateReason: evaluation.reason };

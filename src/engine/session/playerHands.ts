@@ -27,7 +27,10 @@ function replaceCurrentHand(
   getReplacement: (hand: PlayerHand) => PlayerHand[],
 ): PlayerHands {
   const currentIndex = getCurrentHandIndex(hands);
-  return hands.flatMap((hand, index) => (index === currentIndex ? getReplacement(hand) : [hand]));
+  if (currentIndex < 0) return hands;
+  const replacement = getReplacement(hands[currentIndex]);
+  if (hands.length === 1) return replacement;
+  return [...hands.slice(0, currentIndex), ...replacement, ...hands.slice(currentIndex + 1)];
 }
 
 /** A hand finishes by itself at 21 or more, after a double and as a split ace. */

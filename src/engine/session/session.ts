@@ -31,7 +31,7 @@ export interface Session {
   readonly steps: readonly Step[];
   /** The Logger takes suits as well as ranks. */
   readonly isExactCards: boolean;
-  /** "Test me": the Logger hides the count and asks for it. */
+  /** The count is hidden and asked for: "Test me" in the Logger, or a coached or exam table. */
   readonly isCountHidden: boolean;
   /** Null unless the app deals. */
   readonly table: TableConfig | null;
@@ -55,7 +55,7 @@ export function createSession(
     endedAt: null,
     steps: [],
     isExactCards: options.presetSnapshot.game === 'holdem',
-    isCountHidden: false,
+    isCountHidden: options.table ? options.table.helpLevel !== 'guided' : false,
     table: null,
     drill: null,
     ...options,

@@ -1,3 +1,4 @@
+import type { Situation } from '../blackjack/actions';
 import { getHandTotal } from '../blackjack/hand';
 import type { Card, Rank } from '../cards/card';
 
@@ -41,4 +42,13 @@ export function restoreRank(draft: BlackjackDraft, rank: Rank): BlackjackDraft {
 /** Keeps the removed cards, so that another hand can be tried on the same shoe. */
 export function clearHand({ removedCards }: BlackjackDraft): BlackjackDraft {
   return { ...EMPTY_BLACKJACK_DRAFT, removedCards };
+}
+
+export function copySituation(draft: BlackjackDraft, situation: Situation): BlackjackDraft {
+  const removeSuit = ({ rank }: Card): Card => ({ rank, suit: null });
+  return {
+    ...clearHand(draft),
+    playerCards: situation.playerCards.map(removeSuit),
+    dealerUp: removeSuit(situation.dealerUp),
+  };
 }

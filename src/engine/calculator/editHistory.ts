@@ -1,7 +1,7 @@
 export const MAX_UNDO_COUNT = 200;
 
 /** Consecutive edits with the same group are undone together. */
-export type EditGroup = string | symbol;
+export type EditGroup = symbol;
 
 export interface EditHistory<Value> {
   readonly present: Value;

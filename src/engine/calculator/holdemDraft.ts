@@ -55,7 +55,7 @@ function replaceCards(draft: HoldemDraft, area: InputArea, cards: SuitedCard[]):
 }
 
 /** The first empty slot of `preferredArea`, or else of the seats, or else of the board. */
-export function findEmptySlot(deal: HoldemDeal, preferredArea?: InputArea): CardLocation | null {
+function findEmptySlot(deal: HoldemDeal, preferredArea?: InputArea): CardLocation | null {
   const areas = deal.seats.map((_, seatIndex): InputArea => ({ area: 'seat', seatIndex }));
   areas.push({ area: 'board' });
   if (preferredArea) areas.unshift(preferredArea);
@@ -103,4 +103,13 @@ export function removeSeat(draft: HoldemDraft, seatIndex: number): HoldemDraft {
 
 export function setDeal(draft: HoldemDraft, { seats, board, dead }: HoldemDeal): HoldemDraft {
   return advanceCursor({ ...draft, seats, board, dead });
+}
+
+export function clearDeal(draft: HoldemDraft): HoldemDraft {
+  return setDeal(draft, EMPTY_HOLDEM_DRAFT);
+}
+
+/** The slot to select when the keypad opens: the first empty one, or else the river. */
+export function findEntrySlot(deal: HoldemDeal): CardLocation {
+  return findEmptySlot(deal) ?? { area: 'board', cardIndex: FULL_BOARD_SIZE - 1 };
 }

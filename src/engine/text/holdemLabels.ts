@@ -2,11 +2,18 @@ import type { SuitedCard } from '../cards/card';
 import type { EquityResult, Seat } from '../holdem/equity';
 import { formatRange } from '../holdem/ranges/formatRange';
 import { roundMarginPercent } from '../holdem/rounding';
+import type { CardLocation } from '../holdem/validation';
 import { describeCard } from './cardLabels';
 import { formatPercent, formatQuantity } from './numbers';
 
 export function formatSeatName(seatIndex: number): string {
   return `Seat ${seatIndex + 1}`;
+}
+
+export function describeLocation(location: CardLocation): string {
+  const cardName = `card ${location.cardIndex + 1}`;
+  if (location.area === 'seat') return `${formatSeatName(location.seatIndex)} ${cardName}`;
+  return `${location.area === 'board' ? 'Board' : 'Dead'} ${cardName}`;
 }
 
 /** `percent` is in [0, 100]. */

@@ -1,5 +1,6 @@
 const MINUS_SIGN = '−';
 const EV_DECIMAL_COUNT = 4;
+const PROBABILITY_TOLERANCE = 1e-12;
 
 /** Returns "+3", "−0.5" or "0". A value that rounds to zero has no sign. */
 export function formatSigned(value: number, decimalCount = 0): string {
@@ -24,6 +25,13 @@ export function formatEvMagnitude(ev: number): string {
 
 export function formatPercent(fraction: number, decimalCount = 1): string {
   return `${(fraction * 100).toFixed(decimalCount)}%`;
+}
+
+/** As `formatPercent`, but only the impossible shows as 0.0% and only the certain as 100.0%. */
+export function formatChance(probability: number): string {
+  const text = formatPercent(probability);
+  if (text === '0.0%' && probability > PROBABILITY_TOLERANCE) return '<0.1%';
+  return text === '100.0%' && probability < 1 - PROBABILITY_TOLERANCE ? '>99.9%' : text;
 }
 
 /** Whole percent, never rounded up to 100%. Null means that nothing was graded. */

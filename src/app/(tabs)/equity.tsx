@@ -1,0 +1,1 @@
+export { EquityScreen as default } from '@/components/equity/EquityScreen';

@@ -1,0 +1,75 @@
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { XStack, YStack } from 'tamagui';
+
+import { ToolButton } from '@/components/common/ToolButton';
+import { useKeyPress } from '@/hooks/useKeyPress';
+import { SPACE } from '@/theme/metrics';
+
+interface CalculatorLayoutProps {
+  readonly children: ReactNode;
+  /** Stays in view above the keypad. */
+  readonly status?: ReactNode;
+  readonly keypad: ReactNode;
+  readonly isKeypadShown: boolean;
+  /** The game's own ToolButtons. */
+  readonly tools: ReactNode;
+  readonly canUndo: boolean;
+  readonly scrollRef?: Ref<ScrollView>;
+  onUndo(): void;
+  onClear(): void;
+  onToggleKeypad(): void;
+}
+
+/** Scrolling input and figures above a fixed keypad and toolbar. */
+export function CalculatorLayout({
+  children,
+  status,
+  keypad,
+  isKeypadShown,
+  tools,
+  canUndo,
+  scrollRef,
+  onUndo,
+  onClear,
+  onToggleKeypad,
+}: CalculatorLayoutProps): ReactNode {
+  useKeyPress((key) => {
+    if (key === 'backspace') onUndo();
+    return key === 'backspace';
+  });
+
+  return (
+    <>
+      <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      <YStack
+        gap={6}
+        paddingHorizontal="$md"
+        paddingTop={6}
+        paddingBottom={2}
+        borderTopWidth={1}
+        borderColor="$border"
+      >
+        {status}
+        {isKeypadShown && keypad}
+        <XStack>
+          <ToolButton glyph="rotate-ccw" label="Undo" disabled={!canUndo} onPress={onUndo} />
+          <ToolButton glyph="trash-2" label="Clear" onPress={onClear} />
+          {tools}
+          <ToolButton
+            glyph={isKeypadShown ? 'chevrons-down' : 'chevrons-up'}
+            label={isKeypadShown ? 'Hide' : 'Keys'}
+            aria-label={isKeypadShown ? 'Hide keys' : 'Show keys'}
+            onPress={onToggleKeypad}
+          />
+        </XStack>
+      </YStack>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
+});

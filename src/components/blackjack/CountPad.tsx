@@ -35,22 +35,31 @@ function applyKey(entry: Entry, key: string): Entry {
 }
 
 interface CountPadProps {
+  /** Enters 0 to 100 instead. */
+  readonly isPercent?: boolean;
+  /** Digits can be entered, but not submitted yet. */
+  readonly isBusy?: boolean;
   onSubmit(count: number): void;
 }
 
 /** Enters a signed integer. Phone number pads have no minus key. Change its `key` to clear it. */
-export function CountPad({ onSubmit }: CountPadProps): ReactNode {
+export function CountPad({ isPercent, isBusy, onSubmit }: CountPadProps): ReactNode {
   const [entry, setEntry] = useState<Entry>({ digits: '', isNegative: false });
   const isEmpty = entry.digits === '';
   const count = entry.isNegative ? 0 - Number(entry.digits) : Number(entry.digits);
   const placeholder = entry.isNegative ? '−' : '?';
+  const countText = isEmpty ? placeholder : formatSigned(count);
+  const canSubmit = !isEmpty && !isBusy;
 
   function pressKey(key: string): void {
-    setEntry((current) => applyKey(current, key));
+    setEntry((current) => {
+      const next = applyKey(current, key);
+      return isPercent && (next.isNegative || Number(next.digits) > 100) ? current : next;
+    });
   }
 
   useKeyPress((key) => {
-    if (key === 'enter' && !isEmpty) onSubmit(count);
+    if (key === 'enter' && canSubmit) onSubmit(count);
     else if (KEY_ROWS.flat().includes(key)) pressKey(key);
     else return false;
     return true;
@@ -64,7 +73,7 @@ export function CountPad({ onSubmit }: CountPadProps): ReactNode {
         textAlign="center"
         color={isEmpty ? '$muted' : '$goldBright'}
       >
-        {isEmpty ? placeholder : formatSigned(count)}
+        {isPercent ? `${entry.digits || placeholder}%` : countText}
       </FigureText>
       <View role="group" aria-label="Number pad" style={keypadStyles.keypad}>
         {KEY_ROWS.map((keys) => (
@@ -73,6 +82,7 @@ export function CountPad({ onSubmit }: CountPadProps): ReactNode {
               <Touchable
                 key={key}
                 aria-label={KEY_LABELS[key] ?? key}
+                disabled={isPercent && key === '-'}
                 onPress={() => pressKey(key)}
                 style={keypadStyles.key}
               >
@@ -86,7 +96,12 @@ export function CountPad({ onSubmit }: CountPadProps): ReactNode {
           </View>
         ))}
       </View>
-      <Button label="Submit" variant="primary" disabled={isEmpty} onPress={() => onSubmit(count)} />
+      <Button
+        label="Submit"
+        variant="primary"
+        disabled={!canSubmit}
+        onPress={() => onSubmit(count)}
+      />
     </YStack>
   );
 }

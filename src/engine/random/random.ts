@@ -41,3 +41,13 @@ export function shuffleItems<Item>(random: RandomSource, items: readonly Item[])
   }
   return shuffled;
 }
+
+/** Returns an index of `weights` with a probability proportional to its weight. */
+export function pickWeightedIndex(random: RandomSource, weights: readonly number[]): number {
+  const threshold = random() * weights.reduce((sum, weight) => sum + weight, 0);
+  let cumulativeWeight = 0;
+  return weights.findIndex((weight) => {
+    cumulativeWeight += weight;
+    return cumulativeWeight > threshold;
+  });
+}

@@ -1,0 +1,1 @@
+export { DrillListScreen as default } from '@/components/drills/DrillListScreen';

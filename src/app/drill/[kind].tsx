@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { DrillKindScreen } from '@/components/drills/DrillKindScreen';
+
+export default function DrillRoute(): ReactNode {
+  const { kind, cell } = useLocalSearchParams<{ kind: string; cell?: string }>();
+  return <DrillKindScreen kind={kind} cellKey={cell} />;
+}

@@ -1,0 +1,1 @@
+export { PrimerScreen as default } from '@/components/primer/PrimerScreen';

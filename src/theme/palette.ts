@@ -28,6 +28,8 @@ export const palette = {
   negative: '#F58A84',
   negativeFaint: '#F58A841F',
   neutral: '#B4B9BE',
+  heatLow: '#6E2A2E',
+  heatMedium: '#AC4644',
 
   // Actions avoid green and red, which mean right and wrong. Text on them is `onGold`.
   hit: '#79D0CB',

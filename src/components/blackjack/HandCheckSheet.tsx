@@ -19,6 +19,7 @@ interface HandCheckSheetProps {
   readonly rules: BlackjackRules;
   readonly isCountHidden?: boolean;
   readonly isOpen: boolean;
+  readonly footer?: ReactNode;
   onClose(): void;
 }
 
@@ -28,10 +29,11 @@ export function HandCheckSheet({
   rules,
   isCountHidden,
   isOpen,
+  footer,
   onClose,
 }: HandCheckSheetProps): ReactNode {
   return (
-    <BottomSheet title={title} isOpen={isOpen} onClose={onClose}>
+    <BottomSheet title={title} isOpen={isOpen} footer={footer} onClose={onClose}>
       <YStack gap="$xl">
         {hands.map((hand) => (
           <YStack key={hand.stepIndex} gap="$md">

@@ -18,6 +18,8 @@ interface ChoiceTilesProps<Value> {
   readonly label: string;
   /** The label is spoken but not shown. */
   readonly isLabelHidden?: boolean;
+  /** Tiles take the width of their labels and wrap onto further rows. */
+  readonly isWrapping?: boolean;
   readonly options: readonly TileOption<Value>[];
   readonly value: Value;
   onChange(value: Value): void;
@@ -32,6 +34,7 @@ export function listTileOptions<Value extends string>(
 export function ChoiceTiles<Value>({
   label,
   isLabelHidden,
+  isWrapping,
   options,
   value,
   onChange,
@@ -39,7 +42,12 @@ export function ChoiceTiles<Value>({
   return (
     <YStack gap="$xs">
       {!isLabelHidden && <CaptionText>{label}</CaptionText>}
-      <XStack role="radiogroup" aria-label={label} gap="$sm">
+      <XStack
+        role="radiogroup"
+        aria-label={label}
+        gap="$sm"
+        flexWrap={isWrapping ? 'wrap' : 'nowrap'}
+      >
         {options.map((option) => (
           <Touchable
             key={option.label}
@@ -50,7 +58,7 @@ export function ChoiceTiles<Value>({
             onPress={() => onChange(option.value)}
             style={[
               tileStyles.tile,
-              styles.equalTile,
+              isWrapping ? styles.wrappingTile : styles.equalTile,
               option.value === value && tileStyles.selected,
             ]}
           >
@@ -82,4 +90,5 @@ export const tileStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   equalTile: { flex: 1, alignItems: 'center', paddingHorizontal: SPACE.xs },
+  wrappingTile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: SPACE.sm },
 });

@@ -9,7 +9,7 @@ import { CaptionText, FigureText } from '@/components/common/Typography';
 import type { Hand } from '@/engine/session/hand';
 import type { LoadedSession } from '@/engine/session/sessionState';
 import { sortErrorsByCost } from '@/engine/session/summary';
-import { CHOICE_LABELS, describeHand } from '@/engine/text/blackjackLabels';
+import { describeHand, describeWrongChoice } from '@/engine/text/blackjackLabels';
 import { formatEv } from '@/engine/text/numbers';
 
 const MAX_MISTAKE_COUNT = 5;
@@ -38,7 +38,7 @@ export function MistakesPanel({ session, state }: LoadedSession): ReactNode {
           {index > 0 && <Hairline />}
           <ListRow
             label={describeHand(hand)}
-            description={`${CHOICE_LABELS[hand.action]} instead of ${CHOICE_LABELS[hand.correctAction].toLowerCase()}`}
+            description={describeWrongChoice(hand)}
             onPress={() => openMistake(hand)}
             accessory={
               <XStack alignItems="center" gap="$xs">

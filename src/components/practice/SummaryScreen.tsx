@@ -4,12 +4,12 @@ import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
-import { CaptionText, TitleText } from '@/components/common/Typography';
+import { CaptionText } from '@/components/common/Typography';
 import { SessionFigures } from '@/components/sessions/SessionFigures';
+import { SessionHeading } from '@/components/sessions/SessionHeading';
 import { StoredSessionLoader } from '@/components/sessions/StoredSessionLoader';
 import type { LoadedSession } from '@/engine/session/sessionState';
 import { summarizeSession } from '@/engine/session/summary';
-import { formatDateTime } from '@/engine/text/time';
 
 import { CountChecksPanel } from './CountChecksPanel';
 import { MistakesPanel } from './MistakesPanel';
@@ -30,14 +30,7 @@ function SummaryContent({ loaded }: { readonly loaded: LoadedSession }): ReactNo
         </XStack>
       }
     >
-      <YStack>
-        <TitleText size="xxl" color="$goldBright">
-          {summary.title}
-        </TitleText>
-        <CaptionText>
-          {summary.presetName} · {formatDateTime(summary.startedAt)}
-        </CaptionText>
-      </YStack>
+      <SessionHeading summary={summary} />
       <YStack gap="$sm">
         <SessionFigures summary={summary} />
         <CaptionText size="xs" color="$muted">

@@ -56,6 +56,11 @@ export function describeHand(hand: Pick<Hand, 'kind' | 'situation'>): string {
   return hand.kind === 'insurance' ? 'Insurance' : describeCell(getCellAddress(hand.situation));
 }
 
+/** Returns "Stand instead of double". */
+export function describeWrongChoice({ action, correctAction }: Hand): string {
+  return `${CHOICE_LABELS[action]} instead of ${CHOICE_LABELS[correctAction].toLowerCase()}`;
+}
+
 export function describeCountCheck({ enteredCount, actualCount, isCorrect }: CountCheck): string {
   return isCorrect
     ? `Correct: the running count was ${formatSigned(actualCount)}.`

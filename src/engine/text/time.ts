@@ -1,4 +1,5 @@
 let dateTimeFormat: Intl.DateTimeFormat | undefined;
+let dateFormat: Intl.DateTimeFormat | undefined;
 
 /** Uses the device's locale and time zone. */
 export function formatDateTime(isoTimestamp: string): string {
@@ -10,6 +11,16 @@ export function formatDateTime(isoTimestamp: string): string {
     minute: '2-digit',
   });
   return dateTimeFormat.format(new Date(isoTimestamp));
+}
+
+/** Uses the device's locale and time zone. */
+export function formatDate(isoTimestamp: string): string {
+  dateFormat ??= new Intl.DateTimeFormat(undefined, {
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+  });
+  return dateFormat.format(new Date(isoTimestamp));
 }
 
 /** Returns "12.4 s", "3 min 5 s" or "1 h 20 min". */

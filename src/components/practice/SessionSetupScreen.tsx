@@ -9,22 +9,31 @@ import { SwitchRow } from '@/components/common/SwitchRow';
 import { TextField } from '@/components/common/TextField';
 import { CaptionText } from '@/components/common/Typography';
 import { PresetChoices } from '@/components/presets/PresetPicker';
+import { INITIAL_TABLE_OPTIONS, TableOptionsPanel } from '@/components/table/TableOptionsPanel';
+import { pickSeed } from '@/engine/random/random';
 import { SESSION_LIMITS } from '@/engine/session/session';
 import { GAME_LABELS, SPANISH_COUNT_TEXT } from '@/engine/text/presetLabels';
 import { useDefaultPreset, useGamePresets } from '@/hooks/useDefaultPreset';
+import { useServices } from '@/hooks/useServices';
 
 import { useStartSession } from './useStartSession';
 
+const MODE_OPTIONS = listTileOptions({ logger: 'Log my own cards', table: 'Deal for me' });
+
 export function SessionSetupScreen(): ReactNode {
+  const { random } = useServices();
   const startSession = useStartSession();
   const [game, setGame] = useState(useDefaultPreset().game);
   const [presetId, setPresetId] = useState<string | null>(null);
   const [label, setLabel] = useState('');
   const [isExactCards, setIsExactCards] = useState(false);
+  const [mode, setMode] = useState<'logger' | 'table'>('logger');
+  const [tableOptions, setTableOptions] = useState(INITIAL_TABLE_OPTIONS);
 
   const defaultPreset = useDefaultPreset(game);
   const preset = useGamePresets(game).find(({ id }) => id === presetId) ?? defaultPreset;
   const isBlackjack = game === 'blackjack';
+  const isTable = isBlackjack && mode === 'table';
 
   function submitSetup(): void {
     startSession({
@@ -32,6 +41,7 @@ export function SessionSetupScreen(): ReactNode {
       presetSnapshot: preset,
       label: label.trim(),
       isExactCards: isExactCards || !isBlackjack,
+      table: isTable ? { ...tableOptions, seed: pickSeed(random) } : null,
     });
   }
 
@@ -47,6 +57,16 @@ export function SessionSetupScreen(): ReactNode {
         value={game}
         onChange={setGame}
       />
+      {isBlackjack && (
+        <ChoiceTiles
+          label="Cards"
+          isLabelHidden
+          options={MODE_OPTIONS}
+          value={mode}
+          onChange={setMode}
+        />
+      )}
+      {isTable && <TableOptionsPanel options={tableOptions} onChange={setTableOptions} />}
       <Panel heading="Rules" paddingBottom="$xs">
         <PresetChoices game={game} preset={preset} onChange={({ id }) => setPresetId(id)} />
         {isBlackjack && preset.variant === 'spanish48' && (
@@ -69,7 +89,7 @@ export function SessionSetupScreen(): ReactNode {
           value={label}
           onChangeText={setLabel}
         />
-        {isBlackjack && (
+        {isBlackjack && !isTable && (
           <SwitchRow
             label="Exact cards"
             description="Log suits as well as ranks"

@@ -36,12 +36,12 @@ function replaceCurrentHand(
 /** A hand finishes by itself at 21 or more, after a double and as a split ace. */
 export function addPlayerCard(hands: PlayerHands, card: Card): PlayerHands {
   return replaceCurrentHand(hands, (hand) => {
+    const { lastAction } = hand;
     const cards = [...hand.cards, card];
-    if (cards.length < 2) return [{ ...hand, cards }];
+    if (cards.length < 2) return [{ cards, status: 'awaitingCard', lastAction }];
     const isSplitAce = hands.length > 1 && cards[0].rank === 'A';
-    const isFinished =
-      isSplitAce || hand.lastAction === 'double' || getHandTotal(cards).total >= 21;
-    return [{ ...hand, cards, status: isFinished ? 'finished' : 'awaitingAction' }];
+    const isFinished = isSplitAce || lastAction === 'double' || getHandTotal(cards).total >= 21;
+    return [{ cards, status: isFinished ? 'finished' : 'awaitingAction', lastAction }];
   });
 }
 

@@ -36,6 +36,18 @@ export function createRound(spotCount: number): Round {
   return { phase: 'initialDeal', spots, spotIndex: 0, dealerCards: [], collectedHands: [] };
 }
 
+/** Lists the fields, because V8 is several times slower at spreading the result of a spread. */
+function updateRound(round: Round, changes: Partial<Round>): Round {
+  const {
+    phase = round.phase,
+    spots = round.spots,
+    spotIndex = round.spotIndex,
+    dealerCards = round.dealerCards,
+    collectedHands = round.collectedHands,
+  } = changes;
+  return { phase, spots, spotIndex, dealerCards, collectedHands };
+}
+
 function hasEarlySurrenderPhase(round: Round, rules: BlackjackRules): boolean {
   if (rules.surrender !== 'early') return false;
   const upValue = getCardValue(round.dealerCards[0]);
@@ -49,38 +61,44 @@ function isSpotOpen(hands: PlayerHands): boolean {
 function replaceCurrentSpot(round: Round, hands: PlayerHands): Round {
   const spots = round.spots.slice();
   spots[round.spotIndex] = hands;
-  return { ...round, spots };
+  return updateRound(round, { spots });
 }
 
 /** Gives the turn to the first unfinished spot, or else to the dealer. */
 export function passTurn(round: Round): Round {
   const spotIndex = round.spots.findIndex(isSpotOpen);
-  return { ...round, phase: spotIndex < 0 ? 'dealerTurn' : 'playerTurn', spotIndex };
+  return updateRound(round, { phase: spotIndex < 0 ? 'dealerTurn' : 'playerTurn', spotIndex });
 }
 
 /** Insurance has the same EV on every spot, so it is one decision a round. */
 function offerInsurance(round: Round): Round {
   if (round.dealerCards[0].rank !== 'A') return passTurn(round);
   const spotIndex = round.spots.findIndex(([hand]) => hand.lastAction !== 'surrender');
-  return spotIndex < 0 ? passTurn(round) : { ...round, phase: 'insurance', spotIndex };
+  return spotIndex < 0 ? passTurn(round) : updateRound(round, { phase: 'insurance', spotIndex });
 }
 
 function offerEarlySurrender(round: Round, firstIndex: number): Round {
   const spotIndex = round.spots.findIndex(
     (hands, index) => index >= firstIndex && isSpotOpen(hands),
   );
-  return spotIndex < 0 ? offerInsurance(round) : { ...round, phase: 'earlySurrender', spotIndex };
+  return spotIndex < 0
+    ? offerInsurance(round)
+    : updateRound(round, { phase: 'earlySurrender', spotIndex });
 }
 
 function addDealerCard(round: Round, rules: BlackjackRules, card: Card): Round {
   const dealerCards = [...round.dealerCards, card];
-  if (round.phase === 'initialDeal') return { ...round, dealerCards };
+  if (round.phase === 'initialDeal') return updateRound(round, { dealerCards });
 
   const { total, isSoft } = getHandTotal(dealerCards);
   const mustDraw =
     shouldDealerDraw(isSoft ? total - 10 : total, isSoft, rules.h17) &&
     round.spots.some((hands) => hands.some((hand) => !findFixedOutcome(hand, hands.length)));
-  return { ...round, phase: mustDraw ? 'dealerTurn' : 'finished', spotIndex: -1, dealerCards };
+  return updateRound(round, {
+    phase: mustDraw ? 'dealerTurn' : 'finished',
+    spotIndex: -1,
+    dealerCards,
+  });
 }
 
 export function addRoundCard(round: Round, rules: BlackjackRules, step: CardStep): Round {
@@ -91,7 +109,7 @@ export function addRoundCard(round: Round, rules: BlackjackRules, step: CardStep
   if (round.phase !== 'initialDeal') return passTurn(nextRound);
 
   const spotIndex = (round.spotIndex + 1) % round.spots.length;
-  if (spotIndex > 0 || hands[0].cards.length < 2) return { ...nextRound, spotIndex };
+  if (spotIndex > 0 || hands[0].cards.length < 2) return updateRound(nextRound, { spotIndex });
   return hasEarlySurrenderPhase(round, rules)
     ? offerEarlySurrender(nextRound, 0)
     : offerInsurance(nextRound);
@@ -112,7 +130,7 @@ export function addRoundDecision(round: Round, choice: DecisionChoice): Round {
  */
 export function collectBustHands(round: Round): Round {
   const collectedHands = round.spots.flat().filter(({ cards }) => getHandTotal(cards).total > 21);
-  return { ...round, collectedHands };
+  return updateRound(round, { collectedHands });
 }
 
 export function listFaceUpCards({ spots, collectedHands, dealerCards }: Round): Card[] {

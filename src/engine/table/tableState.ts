@@ -57,6 +57,21 @@ export function createTableState(preset: RulePreset, config: TableConfig): Table
   };
 }
 
+/** Lists the fields for speed, as `updateRound` does. */
+function updateTable(table: TableState, changes: Partial<TableState>): TableState {
+  const {
+    shoe = table.shoe,
+    shuffleCount = table.shuffleCount,
+    dealtCount = table.dealtCount,
+    holeCard = table.holeCard,
+    round = table.round,
+    roundCount = table.roundCount,
+    checkedRoundCount = table.checkedRoundCount,
+  } = changes;
+  const { setup } = table;
+  return { setup, shoe, shuffleCount, dealtCount, holeCard, round, roundCount, checkedRoundCount };
+}
+
 export function countUndealtCards(table: TableState): number {
   return table.shoe.size - table.dealtCount;
 }
@@ -74,12 +89,17 @@ function requireRound({ round }: TableState, step: Step): Round {
 function applyCard(table: TableState, step: CardStep): TableState {
   const previousRound = requireRound(table, step);
   const round = addRoundCard(previousRound, table.setup.preset, step);
-  if (table.holeCard && step.recipient !== 'player') return { ...table, round, holeCard: null };
+  if (table.holeCard && step.recipient !== 'player')
+    return updateTable(table, { round, holeCard: null });
 
   const dealtCount = table.dealtCount + 1;
   const isHoleCardNext = previousRound.phase === 'initialDeal' && round.phase !== 'initialDeal';
-  if (!isHoleCardNext) return { ...table, round, dealtCount };
-  return { ...table, round, dealtCount: dealtCount + 1, holeCard: table.shoe.getCard(dealtCount) };
+  if (!isHoleCardNext) return updateTable(table, { round, dealtCount });
+  return updateTable(table, {
+    round,
+    dealtCount: dealtCount + 1,
+    holeCard: table.shoe.getCard(dealtCount),
+  });
 }
 
 /** Removes one copy from `cards` for each of `excludedCards`. */
@@ -100,7 +120,7 @@ function applyShuffle(table: TableState, cardsInPlay: readonly Card[]): TableSta
     ? excludeCards(setup.cards, holeCard ? [...cardsInPlay, holeCard] : cardsInPlay)
     : setup.cards;
   const shoe = shuffleCards(cards, setup.seed, shuffleCount);
-  return { ...table, shoe, shuffleCount, dealtCount: 0, round };
+  return updateTable(table, { shoe, shuffleCount, dealtCount: 0, round });
 }
 
 /** Does not check that `step` is the one that is due; `replayTable` does. */
@@ -109,19 +129,20 @@ export function applyTableStep(table: TableState, step: Step): TableState {
     case 'card':
       return applyCard(table, step);
     case 'decision':
-      return { ...table, round: addRoundDecision(requireRound(table, step), step.action) };
+      return updateTable(table, {
+        round: addRoundDecision(requireRound(table, step), step.action),
+      });
     case 'handStart':
-      return {
-        ...table,
+      return updateTable(table, {
         round: createRound(table.setup.spotCount),
         roundCount: table.roundCount + 1,
-      };
+      });
     case 'shuffle':
       return applyShuffle(table, step.cardsInPlay);
     case 'insurance':
-      return { ...table, round: passTurn(requireRound(table, step)) };
+      return updateTable(table, { round: passTurn(requireRound(table, step)) });
     case 'countCheck':
-      return { ...table, checkedRoundCount: table.roundCount };
+      return updateTable(table, { checkedRoundCount: table.roundCount });
     case 'holdemHand':
       return table;
   }

@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { CARD_ASPECT_RATIO, CardGraphic } from '@/components/cards/CardGraphic';
+import { getSignColor } from '@/components/common/FigureStrip';
+import { DealtCardMotion, type CardPose } from '@/components/motion/DealtCardMotion';
+import type { Card } from '@/engine/cards/card';
+import { getHiLoTag } from '@/engine/counting/counts';
+import { formatSigned } from '@/engine/text/numbers';
+import { FONT_FAMILY } from '@/theme/fonts';
+import { FONT_SIZE, RADIUS } from '@/theme/metrics';
+import { palette } from '@/theme/palette';
+
+import type { FeltHand } from './feltHands';
+import { TAG_OVERHANG, type HandLayout, type Point } from './feltLayout';
+
+/** The hole card is part of the same step as the last player card, and follows it. */
+const HOLE_CARD_DELAY_MS = 130;
+const MAX_BADGE_SIZE = { width: 28, height: 18 } as const;
+
+export interface PlacedHand extends FeltHand, HandLayout {
+  readonly roundNumber: number;
+  readonly isDiscarded: boolean;
+}
+
+interface FeltCardsProps {
+  readonly hands: readonly PlacedHand[];
+  readonly hasTags: boolean;
+  readonly shoeCenter: Point;
+  readonly trayCenter: Point;
+}
+
+interface HiLoBadgeProps extends Pick<HandLayout, 'cardWidth' | 'exposedWidth'> {
+  readonly card: Card;
+}
+
+function HiLoBadge({ card, cardWidth, exposedWidth }: HiLoBadgeProps): ReactNode {
+  const tag = getHiLoTag(card);
+  const width = Math.min(exposedWidth - 1, MAX_BADGE_SIZE.width);
+  const height = Math.min(cardWidth * 0.36, MAX_BADGE_SIZE.height);
+  const badgeStyle = {
+    width,
+    height,
+    left: (exposedWidth - width) / 2,
+    bottom: -Math.min(cardWidth * TAG_OVERHANG, height / 2),
+    backgroundColor: palette[getSignColor(tag)],
+  };
+  return (
+    <View style={[styles.badge, badgeStyle]}>
+      <Text
+        allowFontScaling={false}
+        style={[
+          styles.tag,
+          { fontSize: Math.min(height * 0.85, FONT_SIZE.xs), lineHeight: height },
+        ]}
+      >
+        {formatSigned(tag)}
+      </Text>
+    </View>
+  );
+}
+
+function getOffTablePose(center: Point, cardWidth: number): CardPose {
+  const cardHeight = cardWidth * CARD_ASPECT_RATIO;
+  return { x: center.x - cardWidth / 2, y: center.y - cardHeight / 2, isOnTable: false };
+}
+
+/** All cards share one parent, so that a split slides a card across. `HandLabel` speaks for them. */
+export function FeltCards({ hands, hasTags, shoeCenter, trayCenter }: FeltCardsProps): ReactNode {
+  return (
+    <View aria-hidden style={styles.layer}>
+      {hands.flatMap(
+        ({ cards, cardPositions, cardWidth, exposedWidth, roundNumber, isDiscarded }) =>
+          cards.map(({ key, card }, index) => (
+            <DealtCardMotion
+              key={`${roundNumber}-${key}`}
+              {...(isDiscarded
+                ? getOffTablePose(trayCenter, cardWidth)
+                : { ...cardPositions[index], isOnTable: true })}
+              origin={getOffTablePose(shoeCenter, cardWidth)}
+              isFaceUp={card !== null}
+              delayMs={card === null ? HOLE_CARD_DELAY_MS : 0}
+            >
+              <View style={[styles.shadow, { borderRadius: cardWidth / 10 }]}>
+                <CardGraphic card={card} width={cardWidth} />
+              </View>
+              {hasTags && card && (
+                <HiLoBadge card={card} cardWidth={cardWidth} exposedWidth={exposedWidth} />
+              )}
+            </DealtCardMotion>
+          )),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  shadow: { boxShadow: `-1px 2px 5px ${palette.shade}` },
+  badge: { position: 'absolute', borderRadius: RADIUS.pill, alignItems: 'center' },
+  tag: { fontFamily: FONT_FAMILY.strong, color: palette.onGold, includeFontPadding: false },
+});

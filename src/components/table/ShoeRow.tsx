@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CountFigures } from '@/components/blackjack/CountFigures';
+import { DiscardTray } from '@/components/cards/DiscardTray';
+import { Figure, FigureStrip } from '@/components/common/FigureStrip';
+import { getDecksRemaining } from '@/engine/counting/counts';
+import { sumRankCounts } from '@/engine/shoe/shoe';
+import { getCutCardIndex, isCutCardReached } from '@/engine/table/tableRequest';
+import { countUndealtCards } from '@/engine/table/tableState';
+import { countDiscards, type TableView } from '@/engine/table/tableView';
+
+import { ShoeStack } from './ShoeStack';
+
+const CORNER_WIDTH = 40;
+
+/** The discard tray and the shoe in the corners of the felt, with the count between them. */
+export function ShoeRow({ view }: { readonly view: TableView }): ReactNode {
+  const { table, state } = view;
+  const shoeSize = table.setup.cards.length;
+  return (
+    <View style={styles.row}>
+      <DiscardTray
+        dealtCount={countDiscards(view)}
+        shoeSize={shoeSize}
+        width={CORNER_WIDTH}
+        hasDeckMarks
+      />
+      <FigureStrip flexBasis={196} flexGrow={0.4} borderColor="$goldFaint" backgroundColor="$shade">
+        <CountFigures shoe={state} isCountHidden={table.setup.helpLevel !== 'guided'} />
+        <Figure
+          label="Decks"
+          spokenLabel="Decks left"
+          value={getDecksRemaining(sumRankCounts(state.unseen)).toFixed(2)}
+        />
+      </FigureStrip>
+      <View style={styles.shoe}>
+        <ShoeStack
+          undealtCount={countUndealtCards(table)}
+          shoeSize={shoeSize}
+          cutCardDepth={isCutCardReached(table) ? null : shoeSize - getCutCardIndex(table.setup)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  shoe: { width: CORNER_WIDTH, alignItems: 'flex-end' },
+});

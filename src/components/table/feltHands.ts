@@ -1,0 +1,86 @@
+import { isNatural } from '@/engine/blackjack/actions';
+import { getHandTotal } from '@/engine/blackjack/hand';
+import { formatCardCode, type Card } from '@/engine/cards/card';
+import { getCurrentHandIndex, type PlayerHand } from '@/engine/session/playerHands';
+import { findFixedOutcome, getHandOutcome, type HandOutcome } from '@/engine/table/outcome';
+import type { Round } from '@/engine/table/round';
+import { describeHandTotal } from '@/engine/text/blackjackLabels';
+import type { ColorName } from '@/theme/palette';
+
+const OUTCOME_STYLES: Readonly<Record<HandOutcome, { label: string; color: ColorName }>> = {
+  blackjack: { label: 'Blackjack', color: 'goldBright' },
+  win: { label: 'Win', color: 'positive' },
+  push: { label: 'Push', color: 'neutral' },
+  loss: { label: 'Lose', color: 'negative' },
+  bust: { label: 'Bust', color: 'negative' },
+  surrender: { label: 'Surrender', color: 'surrender' },
+};
+
+export interface FeltCard {
+  /** Unique in the round. A card keeps it when a split moves it to another hand. */
+  readonly key: string;
+  /** Null while face down. */
+  readonly card: Card | null;
+}
+
+/** One hand as the felt draws and announces it. */
+export interface FeltHand {
+  readonly name: string;
+  readonly cards: readonly FeltCard[];
+  /** The total and outcome. Empty before the first card. */
+  readonly label: string;
+  readonly color: ColorName;
+  readonly hasTurn: boolean;
+}
+
+export function getDealerFeltHand({ phase, dealerCards }: Round): FeltHand {
+  const isHoleCardDown = phase !== 'initialDeal' && dealerCards.length === 1;
+  const cards = isHoleCardDown ? [...dealerCards, null] : dealerCards;
+  const { total } = getHandTotal(dealerCards);
+  const hasNatural = isNatural(dealerCards, 1);
+  const totalLabel = total > 21 ? `${total} Bust` : describeHandTotal(dealerCards);
+  const upLabel = dealerCards[0]?.rank === 'A' ? 'Ace' : String(total || '');
+  return {
+    name: 'Dealer',
+    cards: cards.map((card, index) => ({ key: `dealer-${index}`, card })),
+    label: hasNatural ? 'Blackjack' : dealerCards.length > 1 ? totalLabel : upLabel,
+    color: hasNatural ? 'goldBright' : 'text',
+    hasTurn: false,
+  };
+}
+
+function formatHandLabel({ cards, lastAction }: PlayerHand, outcome: HandOutcome | null): string {
+  if (cards.length === 0) return '';
+  if (outcome === 'blackjack' || outcome === 'surrender') return OUTCOME_STYLES[outcome].label;
+  const label = outcome
+    ? `${getHandTotal(cards).total} ${OUTCOME_STYLES[outcome].label}`
+    : describeHandTotal(cards);
+  return lastAction === 'double' ? `${label} ×2` : label;
+}
+
+export function listPlayerFeltHands(round: Round): FeltHand[] {
+  const isTurnPhase = round.phase === 'playerTurn' || round.phase === 'earlySurrender';
+  return round.spots.flatMap((hands, spotIndex) => {
+    const copyCounts: Record<string, number | undefined> = {};
+    function createFeltCard(card: Card): FeltCard {
+      const code = formatCardCode(card);
+      copyCounts[code] = (copyCounts[code] ?? 0) + 1;
+      return { key: `${spotIndex}-${code}-${copyCounts[code]}`, card };
+    }
+
+    return hands.map((hand, handIndex) => {
+      const outcome =
+        round.phase === 'finished'
+          ? getHandOutcome(hand, hands.length, round.dealerCards)
+          : findFixedOutcome(hand, hands.length);
+      return {
+        name: `Spot ${spotIndex + 1}${hands.length > 1 ? `, hand ${handIndex + 1}` : ''}`,
+        cards: round.collectedHands.includes(hand) ? [] : hand.cards.map(createFeltCard),
+        label: formatHandLabel(hand, outcome),
+        color: outcome ? OUTCOME_STYLES[outcome].color : 'text',
+        hasTurn:
+          isTurnPhase && spotIndex === round.spotIndex && handIndex === getCurrentHandIndex(hands),
+      };
+    });
+  });
+}

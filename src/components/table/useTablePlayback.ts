@@ -1,0 +1,81 @@
+import { useEffect, useState } from 'react';
+
+import type { LoadedSession } from '@/engine/session/sessionState';
+import type { Step } from '@/engine/session/step';
+import { findDealerStep } from '@/engine/table/dealing';
+import type { DealingPace, TableConfig } from '@/engine/table/tableConfig';
+import { createTableView, showStep, type TableView } from '@/engine/table/tableView';
+
+const CARD_INTERVALS_MS: Readonly<Record<DealingPace, number>> = {
+  slow: 1000,
+  normal: 550,
+  fast: 280,
+  instant: 0,
+};
+
+/** Longer than the 300 ms within which iOS and Android treat two taps as a double tap. */
+const INPUT_LOCK_MS = 350;
+
+interface TablePlayback {
+  readonly view: TableView;
+  /** Some stored steps are not shown yet. */
+  readonly isDealing: boolean;
+  /** False while dealing, and briefly after each play so that a double tap plays once. */
+  readonly acceptsInput: boolean;
+  showAllSteps(): void;
+}
+
+function showStepsWhile(
+  initialView: TableView,
+  steps: readonly Step[],
+  shouldShowNext: (view: TableView) => boolean,
+): TableView {
+  let view = initialView;
+  while (view.state.stepCount < steps.length && shouldShowNext(view)) {
+    view = showStep(view, steps[view.state.stepCount]);
+  }
+  return view;
+}
+
+/** The user's own step and the card that it asks for do not wait for the dealing pace. */
+function isNextStepImmediate({ table, state }: TableView, steps: readonly Step[]): boolean {
+  const lastStep: Step | undefined = steps[state.stepCount - 1];
+  const isCardRequested =
+    lastStep?.kind === 'decision' && (lastStep.action === 'hit' || lastStep.action === 'double');
+  return isCardRequested || findDealerStep(table) === null;
+}
+
+/** Reveals the session's stored steps at the dealing pace. Only mounting replays the whole log. */
+export function useTablePlayback(active: LoadedSession, config: TableConfig): TablePlayback {
+  const { steps } = active.session;
+  const intervalMs = CARD_INTERVALS_MS[config.pace];
+  const [storedView, setStoredView] = useState(() => createTableView(active, config));
+  const [unlockedStepCount, setUnlockedStepCount] = useState(steps.length);
+
+  const view = showStepsWhile(
+    storedView,
+    steps,
+    (current) => intervalMs === 0 || isNextStepImmediate(current, steps),
+  );
+  if (view !== storedView) setStoredView(view);
+  const isDealing = view.state.stepCount < steps.length;
+
+  useEffect(() => {
+    const nextStep = steps.at(view.state.stepCount);
+    if (!nextStep) return undefined;
+    const timer = setTimeout(() => setStoredView(showStep(view, nextStep)), intervalMs);
+    return () => clearTimeout(timer);
+  }, [view, steps, intervalMs]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setUnlockedStepCount(steps.length), INPUT_LOCK_MS);
+    return () => clearTimeout(timer);
+  }, [steps.length]);
+
+  return {
+    view,
+    isDealing,
+    acceptsInput: !isDealing && unlockedStepCount === steps.length,
+    showAllSteps: () => setStoredView(showStepsWhile(view, steps, () => true)),
+  };
+}

@@ -5,7 +5,6 @@ import type { LoadedSession } from '@/engine/session/sessionState';
 import type { KeyValueStorage } from '@/services/storage';
 
 import { openDocument } from './document';
-import { isAppKey } from './keys';
 import { openListDocument, type ListDocument } from './listDocument';
 import { createOrderedStorage, type OrderedStorage } from './orderedStorage';
 import { userPresetSchema } from './presetSchema';
@@ -22,7 +21,6 @@ export interface AppData {
   /** Identifies each record that could not be read while opening. */
   readonly unreadableRecordIds: readonly string[];
   saveActiveSessionId(sessionId: string | null): Promise<boolean>;
-  removeAllKeys(): Promise<boolean>;
 }
 
 /** Gives each unreadable part of a document an id, so that it is reported once. */
@@ -62,10 +60,5 @@ export async function openAppData(
       ...(activeSessionId && result === 'unreadable' ? [activeSessionId] : []),
     ],
     saveActiveSessionId: pointer.saveValue,
-    async removeAllKeys() {
-      const keys = (await storage.listKeys()).filter(isAppKey);
-      const results = await Promise.all(keys.map((key) => storage.writeValue(key, null)));
-      return results.every(Boolean);
-    },
   };
 }

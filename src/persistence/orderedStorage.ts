@@ -14,6 +14,8 @@ export interface OrderedStorage {
   writeValue(key: string, value: string | null): Promise<boolean>;
   /** As `writeValue`, but a failed write is dropped and is the caller's to report. */
   writeValueOnce(key: string, value: string): Promise<boolean>;
+  /** Drops every later write. Resolves when the earlier ones have finished. */
+  close(): Promise<void>;
 }
 
 interface Write {
@@ -28,6 +30,7 @@ export function createOrderedStorage(
   const unstoredWrites = new Map<string, Write>();
   const failedWrites = new Map<string, Write>();
   let queueTail: Promise<unknown> = Promise.resolve();
+  let isClosed = false;
 
   async function attemptWrite(write: Write): Promise<boolean> {
     const { key, value } = write;
@@ -42,6 +45,7 @@ export function createOrderedStorage(
   }
 
   function enqueueWrite(write: Write, onFailure?: () => void): Promise<boolean> {
+    if (isClosed) return Promise.resolve(false);
     const result = queueTail.then(async () => {
       if (!(await attemptWrite(write))) {
         onFailure?.();
@@ -98,5 +102,10 @@ export function createOrderedStorage(
     },
 
     writeValueOnce: (key, value) => enqueueWrite({ key, value }),
+
+    async close() {
+      isClosed = true;
+      await queueTail;
+    },
   };
 }

@@ -13,8 +13,8 @@ export interface SessionRepository {
   readSessions(sessionIds: readonly string[]): Promise<SessionReadResult[]>;
   /** Resolves to false if the write failed; it is then retried after later writes. */
   saveSession(session: Session): Promise<boolean>;
-  /** Resolves to false if the write failed; it is not retried. */
-  saveSessionOnce(session: Session): Promise<boolean>;
+  /** `recordText` is from `serializeSession`. A failed write resolves to false and is not retried. */
+  saveRecordOnce(sessionId: string, recordText: string): Promise<boolean>;
   deleteSession(sessionId: string): Promise<boolean>;
 }
 
@@ -48,8 +48,8 @@ export function createSessionRepository(storage: OrderedStorage): SessionReposit
     },
     saveSession: (session) =>
       storage.writeValue(getSessionKey(session.id), serializeSession(session)),
-    saveSessionOnce: (session) =>
-      storage.writeValueOnce(getSessionKey(session.id), serializeSession(session)),
+    saveRecordOnce: (sessionId, recordText) =>
+      storage.writeValueOnce(getSessionKey(sessionId), recordText),
     deleteSession: (sessionId) => storage.writeValue(getSessionKey(sessionId), null),
   };
 }

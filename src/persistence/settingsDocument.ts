@@ -33,6 +33,7 @@ export interface SettingsDocument {
   /** The settings as they were when the document was opened. */
   readonly settings: Settings;
   readonly unreadableCount: number;
+  isFieldUnreadable(name: keyof Settings): boolean;
   saveChanges(changes: Partial<Settings>): Promise<boolean>;
 }
 
@@ -56,6 +57,8 @@ export async function openSettingsDocument(storage: OrderedStorage): Promise<Set
   return {
     settings: { ...INITIAL_SETTINGS, ...validFields },
     unreadableCount: document.unreadableCount + invalidFieldCount,
+    isFieldUnreadable: (name) =>
+      name in storedFields && !(name in parseSettingsFields(storedFields).validFields),
     saveChanges(changes) {
       storedFields = { ...INITIAL_SETTINGS, ...storedFields, ...changes };
       return document.saveValue(storedFields);

@@ -8,12 +8,15 @@ import { phoneFileService } from './files/phoneFileService';
 import { webFileService } from './files/webFileService';
 import { deviceHaptics } from './haptics';
 import type { Services } from './services';
+import { createBrowserTabLock } from './tabLock/browserTabLock';
+import { singleInstanceLock } from './tabLock/tabLock';
 import { createDeviceWakeLock } from './wakeLock';
 
 export function createDeviceServices(): Services {
   const isWeb = Platform.OS === 'web';
   return {
     storage: AsyncStorage,
+    tabLock: isWeb ? createBrowserTabLock() : singleInstanceLock,
     files: isWeb ? webFileService : phoneFileService,
     clock: systemClock,
     random: Math.random,

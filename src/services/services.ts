@@ -6,11 +6,13 @@ import type { EquityEvaluator } from './equityEvaluator';
 import type { FileService } from './files/fileService';
 import type { Haptics } from './haptics';
 import type { KeyValueStorage } from './storage';
+import type { TabLock } from './tabLock/tabLock';
 import type { WakeLock } from './wakeLock';
 
 /** Everything that an entry point hands to the app. */
 export interface Services extends BlackjackServices {
   readonly storage: KeyValueStorage;
+  readonly tabLock: TabLock;
   readonly files: FileService;
   readonly clock: Clock;
   readonly random: RandomSource;

@@ -12,6 +12,7 @@ export interface RangeState {
   readonly ranges: readonly NamedRange[];
   /** After "failed", the next action reads storage again. */
   readonly status: 'unloaded' | 'loaded' | 'failed';
+  readonly unreadableCount: number;
   loadRanges(): Promise<readonly NamedRange[]>;
   /** Adds each range, or replaces the one with the same id. Resolves to false if not stored. */
   saveRanges(ranges: readonly NamedRange[]): Promise<boolean>;
@@ -29,7 +30,11 @@ export function createRangeStore(
       try {
         const document = await openListDocument(storage, 'ranges', namedRangeSchema);
         toasts.getState().reportUnreadableRecords(listUnreadableIds('ranges', document));
-        set({ ranges: document.items, status: 'loaded' });
+        set({
+          ranges: document.items,
+          status: 'loaded',
+          unreadableCount: document.unreadableCount,
+        });
         return document;
       } catch {
         pendingDocument = undefined;
@@ -58,6 +63,7 @@ export function createRangeStore(
     return {
       ranges: [],
       status: 'unloaded',
+      unreadableCount: 0,
       async loadRanges() {
         await getDocument();
         return get().ranges;

@@ -3,6 +3,7 @@ import { createBlackjackServices } from '@/services/blackjackServices';
 import { systemClock } from '@/services/clock';
 import { createEquityEvaluator } from '@/services/equityEvaluator';
 import type { Services } from '@/services/services';
+import { singleInstanceLock } from '@/services/tabLock/tabLock';
 
 import { createMemoryFileService } from './memoryFileService';
 import { createMemoryStorage } from './memoryStorage';
@@ -11,6 +12,7 @@ import { createMemoryStorage } from './memoryStorage';
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   return {
     storage: createMemoryStorage(),
+    tabLock: singleInstanceLock,
     files: createMemoryFileService(),
     clock: systemClock,
     random: createSeededRandom(1),

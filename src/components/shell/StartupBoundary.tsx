@@ -1,30 +1,48 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { GLYPH_FONT_ASSETS } from '@/components/common/Glyph';
+import { Screen } from '@/components/common/Screen';
+import { BusyMessage } from '@/components/common/StatusMessage';
+import { ResetAllDataContext } from '@/hooks/useResetAllData';
 import { useServices } from '@/hooks/useServices';
 import { StoresContext } from '@/hooks/useStores';
-import { openStores, type Stores } from '@/stores/stores';
+import { createLifecycleStore } from '@/stores/lifecycleStore';
 import { FONT_ASSETS } from '@/theme/fonts';
+
+import { WaitingTabScreen } from './WaitingTabScreen';
 
 void SplashScreen.preventAutoHideAsync();
 
-/** Holds the splash screen until the fonts and the stores are ready. */
+/** Holds the splash screen until the fonts and the stores are ready. New stores remount `children`. */
 export function StartupBoundary({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...GLYPH_FONT_ASSETS });
-  const [stores, setStores] = useState<Stores | Error | null>(null);
-  const isReady = stores !== null && (areFontsLoaded || fontError !== null);
+  const [lifecycle] = useState(() => createLifecycleStore(services));
+  const { phase, start, takeOver, resetAllData } = useStore(lifecycle);
+  const canRender = phase.name !== 'starting' && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => start(), [start]);
 
   useEffect(() => {
-    openStores(services).then(setStores, setStores);
-  }, [services]);
+    if (canRender) SplashScreen.hide();
+  }, [canRender]);
 
-  useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
-
-  if (stores instanceof Error) throw stores;
-  return isReady && <StoresContext value={stores}>{children}</StoresContext>;
+  if (phase.name === 'failed') throw phase.error;
+  if (!canRender) return null;
+  if (phase.name === 'waitingForTab') return <WaitingTabScreen onTakeOver={takeOver} />;
+  if (phase.name !== 'ready') {
+    return (
+      <Screen title="Cutcard" isTab>
+        <BusyMessage message="Removing your data…" />
+      </Screen>
+    );
+  }
+  return (
+    <StoresContext key={phase.generation} value={phase.stores}>
+      <ResetAllDataContext value={resetAllData}>{children}</ResetAllDataContext>
+    </StoresContext>
+  );
 }

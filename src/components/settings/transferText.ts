@@ -1,0 +1,86 @@
+import { formatQuantity } from '@/engine/text/numbers';
+import { BYTES_PER_MB, MAX_IMPORT_BYTES, type FileProblem } from '@/persistence/backup/fileFormat';
+import type { ImportPlan } from '@/persistence/backup/importPlan';
+
+export interface ProblemText {
+  readonly title: string;
+  readonly message: string;
+}
+
+/** Rounds up, so that a file just over the limit never shows the limit as its size. */
+export function formatFileSize(sizeBytes: number): string {
+  if (sizeBytes < BYTES_PER_MB) return `${Math.ceil(sizeBytes / 1000)} KB`;
+  return `${Math.ceil((sizeBytes * 10) / BYTES_PER_MB) / 10} MB`;
+}
+
+export function describeFileProblem(cause: FileProblem): ProblemText {
+  switch (cause.problem) {
+    case 'empty':
+      return {
+        title: 'This file is empty',
+        message: 'It may not have finished copying. Copy or export it again.',
+      };
+    case 'oversized':
+      return {
+        title: 'This file is too large',
+        message: `It is ${formatFileSize(cause.sizeBytes)} and the limit is ${formatFileSize(MAX_IMPORT_BYTES)}. Choose a file as Cutcard exported it.`,
+      };
+    case 'wrongFormat':
+      return {
+        title: 'This is not a Cutcard file',
+        message:
+          'Choose a backup or a session that Cutcard exported. If you edited one, save it as JSON in UTF-8.',
+      };
+    case 'truncated':
+      return {
+        title: 'This file is cut off',
+        message: 'It ends before its data does. Copy or export it again.',
+      };
+    case 'invalidJson':
+      return {
+        title: 'This file is damaged',
+        message: 'It is not valid JSON. Undo any edits, or export it again.',
+      };
+    case 'newerVersion':
+      return {
+        title: 'This file is from a newer Cutcard',
+        message: 'Update the app, then import the file again.',
+      };
+    case 'invalidField':
+      return {
+        title: 'This file is damaged',
+        message: `Its “${cause.fieldPath}” field is missing or invalid. Export it again.`,
+      };
+    case 'inconsistentField':
+      return {
+        title: 'This file was edited',
+        message: `Its “${cause.fieldPath}” field does not match the rest of the session. Undo that edit, or export it again.`,
+      };
+    case 'unreadableSession':
+      return {
+        title: 'This session could not be read',
+        message: 'A field is invalid, or its cards and plays are impossible. Export it again.',
+      };
+  }
+}
+
+/** What the figures of a preview do not show. */
+export function listPlanNotes(plan: ImportPlan, hasActiveSession: boolean): string[] {
+  const { unfinished, duplicateCount, conflictCount } = plan;
+  const notes: string[] = [];
+  if (unfinished) {
+    notes.push(
+      hasActiveSession
+        ? 'Its unfinished session goes to History, as you have one in progress.'
+        : 'Its unfinished session will be ready to resume in Practice.',
+    );
+  }
+  if (duplicateCount > 0) {
+    notes.push(`${formatQuantity(duplicateCount, 'record is', 'records are')} here already.`);
+  }
+  if (conflictCount > 0) {
+    const subject = formatQuantity(conflictCount, 'record is', 'records are');
+    notes.push(`${subject} here in a different version, which is kept.`);
+  }
+  return notes;
+}

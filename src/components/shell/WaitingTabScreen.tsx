@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { Screen } from '@/components/common/Screen';
+import { StatusMessage } from '@/components/common/StatusMessage';
+
+export function WaitingTabScreen({ onTakeOver }: { onTakeOver(): void }): ReactNode {
+  return (
+    <Screen title="Cutcard" isTab>
+      <StatusMessage
+        picture="copy"
+        title="Open in another tab"
+        message="Cutcard runs in one tab at a time, so that one cannot overwrite the other's work. Continue here and everything saved there comes with you."
+      >
+        <Button label="Continue in this tab" variant="primary" onPress={onTakeOver} />
+      </StatusMessage>
+    </Screen>
+  );
+}

@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 export interface DialogChoice {
   readonly label: string;
   readonly variant: 'primary' | 'secondary' | 'danger';
+  /** Disables the button at first, so that a double tap that opens the dialog cannot press it. */
+  readonly isDelayed?: boolean;
   onPress(): void;
 }
 

@@ -29,7 +29,7 @@ export function DataPanel(): ReactNode {
         'Every session, preset, range and setting on this device will be deleted. Only a backup can bring them back.',
       choices: [
         { label: 'Export a backup first', variant: 'secondary', onPress: exportAllData },
-        { label: 'Delete everything', variant: 'danger', onPress: resetAllData },
+        { label: 'Delete everything', variant: 'danger', isDelayed: true, onPress: resetAllData },
       ],
     });
   }

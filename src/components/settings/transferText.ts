@@ -56,10 +56,10 @@ export function describeFileProblem(cause: FileProblem): ProblemText {
         title: 'This file was edited',
         message: `Its “${cause.fieldPath}” field does not match the rest of the session. Undo that edit, or export it again.`,
       };
-    case 'unreadableSession':
+    case 'impossibleSession':
       return {
         title: 'This session could not be read',
-        message: 'A field is invalid, or its cards and plays are impossible. Export it again.',
+        message: 'Its cards and plays are not possible under its rules. Export it again.',
       };
   }
 }

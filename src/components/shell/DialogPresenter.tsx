@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { YStack } from 'tamagui';
 
@@ -7,8 +7,34 @@ import { Overlay } from '@/components/common/Overlay';
 import { Panel } from '@/components/common/Panel';
 import { BodyText, TitleText } from '@/components/common/Typography';
 import { useOverlays } from '@/hooks/useStores';
+import type { DialogChoice } from '@/stores/overlayStore';
 import { SPACE } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
+
+const CHOICE_DELAY_MS = 600;
+
+function ChoiceButton({ choice }: { readonly choice: DialogChoice }): ReactNode {
+  const closeDialog = useOverlays((state) => state.closeDialog);
+  const [isEnabled, setIsEnabled] = useState(!choice.isDelayed);
+
+  useEffect(() => {
+    if (isEnabled) return undefined;
+    const timer = setTimeout(() => setIsEnabled(true), CHOICE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isEnabled]);
+
+  return (
+    <Button
+      label={choice.label}
+      variant={choice.variant}
+      disabled={!isEnabled}
+      onPress={() => {
+        closeDialog();
+        choice.onPress();
+      }}
+    />
+  );
+}
 
 export function DialogPresenter(): ReactNode {
   const dialog = useOverlays((state) => state.dialog);
@@ -29,15 +55,7 @@ export function DialogPresenter(): ReactNode {
           <BodyText color="$secondary">{dialog.message}</BodyText>
           <YStack gap="$sm" marginTop="$xs">
             {dialog.choices.map((choice) => (
-              <Button
-                key={choice.label}
-                label={choice.label}
-                variant={choice.variant}
-                onPress={() => {
-                  closeDialog();
-                  choice.onPress();
-                }}
-              />
+              <ChoiceButton key={choice.label} choice={choice} />
             ))}
             <Button label={dialog.cancelLabel ?? 'Cancel'} variant="plain" onPress={closeDialog} />
           </YStack>

@@ -9,8 +9,8 @@ export function WaitingTabScreen({ onTakeOver }: { onTakeOver(): void }): ReactN
     <Screen title="Cutcard" isTab>
       <StatusMessage
         picture="copy"
-        title="Open in another tab"
-        message="Cutcard runs in one tab at a time, so that one cannot overwrite the other's work. Continue here and everything saved there comes with you."
+        title="Already open in another tab"
+        message="Cutcard runs in one tab at a time, so nothing gets overwritten. Everything you saved there will be here too."
       >
         <Button label="Continue in this tab" variant="primary" onPress={onTakeOver} />
       </StatusMessage>

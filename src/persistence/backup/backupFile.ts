@@ -12,6 +12,7 @@ import {
 } from './fileFormat';
 import { createFileName } from './fileName';
 import { isNewerSessionEntry } from './sessionEntry';
+import { normalizeTimestamps } from './timestamps';
 
 const CLOSING_TEXT = '\n]}\n';
 
@@ -91,5 +92,6 @@ export function parseBackupFile(file: unknown): FileContent | FileProblem {
   if (!parsed.success) {
     return { problem: 'invalidField', fieldPath: parsed.error.issues[0].path.join('.') };
   }
-  return parsed.data.sessions.some(isNewerSessionEntry) ? { problem: 'newerVersion' } : parsed.data;
+  if (parsed.data.sessions.some(isNewerSessionEntry)) return { problem: 'newerVersion' };
+  return { ...parsed.data, presets: parsed.data.presets.map(normalizeTimestamps) };
 }

@@ -23,7 +23,7 @@ export type FileProblem =
   | { readonly problem: 'empty' | 'wrongFormat' | 'truncated' | 'invalidJson' | 'newerVersion' }
   | { readonly problem: 'oversized'; readonly sizeBytes: number }
   | { readonly problem: 'invalidField' | 'inconsistentField'; readonly fieldPath: string }
-  | { readonly problem: 'unreadableSession' };
+  | { readonly problem: 'impossibleSession' };
 
 export interface RecordCounts {
   readonly sessions: number;

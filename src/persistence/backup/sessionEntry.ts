@@ -3,6 +3,7 @@ import type { LoadedSession } from '@/engine/session/sessionState';
 
 import { decodeSession, encodeSession, SESSION_FORMAT_VERSION } from '../sessionRecord';
 import { isJsonObject } from './jsonValue';
+import { normalizeTimestamps } from './timestamps';
 
 /** An entry is the stored record plus the id, which storage keeps in the key. */
 export function serializeSessionEntry(session: Session): string {
@@ -13,7 +14,7 @@ export function serializeSessionEntry(session: Session): string {
 export function decodeSessionEntry(entry: unknown): LoadedSession | null {
   if (!isJsonObject(entry) || typeof entry.id !== 'string') return null;
   try {
-    return decodeSession(entry.id, entry);
+    return decodeSession(entry.id, normalizeTimestamps(entry));
   } catch {
     return null;
   }

@@ -3,6 +3,12 @@ import { styled, Text } from 'tamagui';
 
 import { MAX_FONT_SCALE } from '@/theme/metrics';
 
+// ARIA requires a level on a heading; phones have no such property.
+const HEADING_PROPS = {
+  role: 'heading',
+  ...(Platform.OS === 'web' && { 'aria-level': 2 }),
+} as const;
+
 export const BodyText = styled(Text, {
   // Web text is static and inherits its alignment by default; phone text is neither.
   position: 'relative',
@@ -32,7 +38,7 @@ export const CaptionText = styled(BodyText, { size: 'sm', color: '$secondary' })
 /** Tabular numerals, so that a changing figure keeps its width. */
 export const FigureText = styled(StrongText, { fontVariant: ['tabular-nums'] });
 
-export const TitleText = styled(BodyText, { role: 'heading', fontFamily: '$title', size: 'xl' });
+export const TitleText = styled(BodyText, { ...HEADING_PROPS, fontFamily: '$title', size: 'xl' });
 
 /** Small capitals above a figure or a field. */
 export const LabelText = styled(StrongText, {
@@ -43,7 +49,7 @@ export const LabelText = styled(StrongText, {
 });
 
 export const HeadingText = styled(LabelText, {
-  role: 'heading',
+  ...HEADING_PROPS,
   color: '$gold',
   letterSpacing: 1.2,
 });

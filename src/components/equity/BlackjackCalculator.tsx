@@ -42,6 +42,7 @@ export function BlackjackCalculator(): ReactNode {
         />
       }
       isKeypadShown={isKeypadShown}
+      hasDetails={scenario.situation !== null}
       tools={<VisualizerTool config={scenario.rules} shoe={scenario.shoe} isExactCards={false} />}
       canUndo={canUndo}
       onUndo={undoBlackjack}

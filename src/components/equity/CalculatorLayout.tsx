@@ -12,6 +12,8 @@ interface CalculatorLayoutProps {
   readonly status?: ReactNode;
   readonly keypad: ReactNode;
   readonly isKeypadShown: boolean;
+  /** There are more figures below, which hiding the keypad brings into view. */
+  readonly hasDetails: boolean;
   /** The game's own ToolButtons. */
   readonly tools: ReactNode;
   readonly canUndo: boolean;
@@ -27,6 +29,7 @@ export function CalculatorLayout({
   status,
   keypad,
   isKeypadShown,
+  hasDetails,
   tools,
   canUndo,
   scrollRef,
@@ -38,6 +41,9 @@ export function CalculatorLayout({
     if (key === 'backspace') onUndo();
     return key === 'backspace';
   });
+  const hideLabels = hasDetails
+    ? { label: 'Details', 'aria-label': 'Details, hide keys' }
+    : { label: 'Hide', 'aria-label': 'Hide keys' };
 
   return (
     <>
@@ -60,8 +66,7 @@ export function CalculatorLayout({
           {tools}
           <ToolButton
             glyph={isKeypadShown ? 'chevrons-down' : 'chevrons-up'}
-            label={isKeypadShown ? 'Hide' : 'Keys'}
-            aria-label={isKeypadShown ? 'Hide keys' : 'Show keys'}
+            {...(isKeypadShown ? hideLabels : { label: 'Keys', 'aria-label': 'Show keys' })}
             onPress={onToggleKeypad}
           />
         </XStack>

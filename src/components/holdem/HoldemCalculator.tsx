@@ -18,7 +18,7 @@ import { EquityBreakdown } from './EquityBreakdown';
 import { EquityStatus } from './EquityStatus';
 import { MethodRow } from './MethodRow';
 import { SaveHandTool } from './SaveHandTool';
-import { SessionOptions } from './SessionOptions';
+import { LoggedCardsPanel } from './LoggedCardsPanel';
 import { TypeDealTool } from './TypeDealTool';
 import { useCancellableRun } from './useCancellableRun';
 import { useHoldemInput } from './useHoldemInput';
@@ -47,6 +47,7 @@ export function HoldemCalculator(): ReactNode {
       status={<EquityStatus error={errors.at(0)} pendingEntry={problems.at(0)} run={run} />}
       keypad={<DealKeypad input={input} />}
       isKeypadShown={draft.cursor !== null}
+      hasDetails={problems.length === 0}
       tools={
         <>
           <TypeDealTool deal={draft} variant={input.variant} />
@@ -71,7 +72,7 @@ export function HoldemCalculator(): ReactNode {
         scrollRef={scrollRef}
       />
       <MethodRow input={input} method={method} />
-      {loaded && <SessionOptions loaded={loaded} areLoggedCardsDead={draft.areLoggedCardsDead} />}
+      {loaded && <LoggedCardsPanel loaded={loaded} areLoggedCardsDead={draft.areLoggedCardsDead} />}
       <EquityBreakdown input={input} report={run.result} />
       <DeckOptions variant={input.variant} defaultVariant={defaultVariant} />
     </CalculatorLayout>

@@ -93,7 +93,9 @@ export function buildSessionScenario(
   }
 
   const newCards = subtractRanks(playerCards, loggedPlayerCards);
-  const splitHandCount = getLoggerSituation(loaded)?.splitHandCount ?? 1;
+  const pending = getLoggerSituation(loaded);
+  const splitHandCount =
+    pending?.playerCards[0].rank === playerCards[0].rank ? pending.splitHandCount : 1;
   return {
     ...buildScenario(draft, session.presetSnapshot, state.cardsSeen, newCards),
     situation: { ...createSituation(playerCards, dealerUp), splitHandCount },

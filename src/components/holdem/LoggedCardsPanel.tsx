@@ -8,13 +8,13 @@ import type { LoadedSession } from '@/engine/session/sessionState';
 import { formatQuantity } from '@/engine/text/numbers';
 import { useCalculator } from '@/hooks/useStores';
 
-interface SessionOptionsProps {
+interface LoggedCardsPanelProps {
   /** The active Hold'em session. */
   readonly loaded: LoadedSession;
   readonly areLoggedCardsDead: boolean;
 }
 
-export function SessionOptions({ loaded, areLoggedCardsDead }: SessionOptionsProps): ReactNode {
+export function LoggedCardsPanel({ loaded, areLoggedCardsDead }: LoggedCardsPanelProps): ReactNode {
   const editHoldem = useCalculator((state) => state.editHoldem);
   return (
     <Panel gap="$xs" paddingVertical="$xs" paddingHorizontal="$md">

@@ -2,16 +2,15 @@ import { useState, type ReactNode } from 'react';
 
 import { Panel } from '@/components/common/Panel';
 import { Screen } from '@/components/common/Screen';
-import { BodyText } from '@/components/common/Typography';
 import { DRILL_NAMES, type DrillKind } from '@/engine/drills/drillResult';
 import type { RulePreset } from '@/engine/presets/preset';
 import type { LoadedSession } from '@/engine/session/sessionState';
 
-import { DRILL_CATALOG } from './drillCatalog';
 import { ResultsScreen } from './results/ResultsScreen';
 import { AdvanceButton } from './run/AdvanceButton';
 import { RunProvider } from './run/RunProvider';
 import { TapGuard } from './run/TapGuard';
+import { SetupBanner } from './SetupBanner';
 
 interface DrillFlowProps {
   readonly kind: DrillKind;
@@ -75,7 +74,7 @@ export function DrillFlow({
         </TapGuard>
       }
     >
-      <BodyText color="$secondary">{DRILL_CATALOG[kind].instructions}</BodyText>
+      <SetupBanner kind={kind} />
       <Panel>{setupFields}</Panel>
       {reference}
     </Screen>

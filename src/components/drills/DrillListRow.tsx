@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View, XStack, YStack } from 'tamagui';
+import { Circle, XStack, YStack } from 'tamagui';
 
 import { Glyph } from '@/components/common/Glyph';
 import { Touchable } from '@/components/common/Touchable';
@@ -40,9 +40,9 @@ export function DrillListRow({ kind, runs, isHistoryComplete }: DrillListRowProp
   return (
     <Touchable onPress={() => router.navigate(`/drill/${kind}`)}>
       <XStack alignItems="center" gap="$md">
-        <View padding={10} borderRadius="$pill" backgroundColor="$goldFaint">
+        <Circle size={40} backgroundColor="$goldFaint">
           <Glyph name={glyph} />
-        </View>
+        </Circle>
         <YStack flex={1}>
           <XStack alignItems="center">
             <StrongText flex={1}>{DRILL_NAMES[kind]}</StrongText>

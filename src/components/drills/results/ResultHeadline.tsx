@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, YStack } from 'tamagui';
+import { Circle, YStack } from 'tamagui';
 
 import { FeltSurface } from '@/components/cards/FeltSurface';
 import { Glyph, type GlyphName } from '@/components/common/Glyph';
@@ -64,15 +64,9 @@ export function ResultHeadline({ drill, isPersonalBest }: ResultHeadlineProps): 
 
   return (
     <FeltSurface flexDirection="row" alignItems="center" gap="$lg" padding="$lg">
-      <View
-        padding="$md"
-        borderRadius="$pill"
-        borderWidth={2}
-        borderColor={`$${color}`}
-        backgroundColor="$shade"
-      >
+      <Circle size={56} borderWidth={2} borderColor={`$${color}`} backgroundColor="$shade">
         <Glyph name={glyph} size={28} color={color} />
-      </View>
+      </Circle>
       <YStack role="alert" flex={1} alignItems="flex-start" gap={2}>
         {isPersonalBest && <Tag label="Personal best" color="gold" isFilled />}
         <TitleText size="xxl">{title}</TitleText>

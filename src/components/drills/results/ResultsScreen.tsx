@@ -42,7 +42,7 @@ export function ResultsScreen({
   return (
     <Screen
       title="Results"
-      subtitle={`${DRILL_NAMES[kind]} · Saved to History`}
+      subtitle={DRILL_NAMES[kind]}
       actions={<Button label="Done" variant="plain" isCompact onPress={goBack} />}
       footer={
         <TapGuard>

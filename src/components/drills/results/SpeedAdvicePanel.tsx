@@ -38,7 +38,7 @@ export function SpeedAdvicePanel({ runs, onTrySpeed }: SpeedAdvicePanelProps): R
   return (
     <Panel
       heading="Next speed"
-      gap="$xs"
+      gap="$sm"
       accessory={
         <FigureText>
           {speedText} {PACE_UNITS[latest.kind]}

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { CountPad } from '@/components/blackjack/CountPad';
 import { FeltSurface } from '@/components/cards/FeltSurface';
-import { TitleText } from '@/components/common/Typography';
+import { FigureText, TitleText } from '@/components/common/Typography';
 import { dealCountRun, gradeCountRun, type CountDealOptions } from '@/engine/drills/countDeal';
 import { formatSigned } from '@/engine/text/numbers';
 import { useServices } from '@/hooks/useServices';
@@ -78,8 +78,13 @@ export function CountDealRun({ options, speedSec }: CountDealRunProps): ReactNod
     >
       <FeltSurface flexGrow={1} justifyContent="center" padding="$lg">
         <TitleText size="xxl" textAlign="center">
-          {isAnswered ? `Carry on from ${countText}` : 'What is the running count?'}
+          {isAnswered ? 'Carry on from' : 'What is the running count?'}
         </TitleText>
+        {isAnswered && (
+          <FigureText size="xxxl" textAlign="center" color="$goldBright">
+            {countText}
+          </FigureText>
+        )}
       </FeltSurface>
       {isAnswered && (
         <AnswerFeedback

@@ -54,7 +54,7 @@ function EquityGuessRun({ streets, spotCount }: EquityGuessRunProps): ReactNode 
     return roundSeatEquities(report.result.perSeat)[0].equityPercent;
   });
   const { width, height } = useStageSize(RESERVED_HEIGHT);
-  const cardWidth = Math.min(width / FULL_BOARD_SIZE - SPACE.xs, height / 2 / CARD_ASPECT_RATIO);
+  const cardWidth = Math.min(width / FULL_BOARD_SIZE - SPACE.sm, height / 2 / CARD_ASPECT_RATIO);
 
   function submitGuess(guessPercent: number): void {
     if (equityPercent !== null) submitAnswer(gradeEquityGuess(spot, guessPercent, equityPercent));

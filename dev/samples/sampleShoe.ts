@@ -44,7 +44,7 @@ export function playSampleShoe(
 
   function createRoundStep(): Step | null {
     const hand = getLoggedHand(loaded.session.steps);
-    const card = cards.at(loaded.state.cardCount);
+    const card: Card | undefined = cards[loaded.state.cardCount];
     if (!hand || !card || isRoundFinished(hand, preset)) return null;
     const decision = getPendingDecision(loaded);
     if (!decision) return createCardStep(card, pickRecipient(hand, null));

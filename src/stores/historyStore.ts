@@ -29,8 +29,8 @@ export interface HistoryState {
   loadSession(sessionId: string): Promise<LoadedSession | null>;
   /** Stores a new or restored finished session. */
   saveSession(session: Session): void;
-  /** Applies `edit` to the latest stored version. Does nothing if the session is gone. */
-  editSession(sessionId: string, edit: (session: Session) => Session): Promise<void>;
+  /** Applies `edit` to the latest stored version. Resolves to false if that cannot be read. */
+  editSession(sessionId: string, edit: (session: Session) => Session): Promise<boolean>;
   /** Lists sessions that are stored already. */
   addSummaries(summaries: readonly SessionSummary[]): void;
   deleteSession(sessionId: string): void;
@@ -76,7 +76,10 @@ export function createHistoryStore(
   }
 
   /** Serializes read-modify-write changes, so that none is based on a stale record. */
-  function enqueueChange(sessionId: string, change: (session?: Session) => void): Promise<void> {
+  function enqueueChange<Result>(
+    sessionId: string,
+    change: (session?: Session) => Result,
+  ): Promise<Result> {
     const result = changeQueueTail
       .then(() => readFinishedSessions([sessionId]))
       .then(([loaded]) => change(loaded?.session));
@@ -146,7 +149,10 @@ export function createHistoryStore(
       },
 
       editSession: (sessionId, edit) =>
-        enqueueChange(sessionId, (session) => session && get().saveSession(edit(session))),
+        enqueueChange(sessionId, (session) => {
+          if (session) get().saveSession(edit(session));
+          return session !== undefined;
+        }),
 
       addSummaries(summaries) {
         index.putSummaries(summaries);

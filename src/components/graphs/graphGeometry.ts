@@ -8,7 +8,7 @@ export interface Extent {
   readonly max: number;
 }
 
-const MAX_INTERVAL_COUNT = 4;
+const MAX_INTERVAL_COUNT = 5;
 const STEP_MULTIPLIERS = [1, 2, 5];
 
 export function getExtent(values: readonly number[]): Extent {

@@ -36,6 +36,10 @@ export function HistoryScreen(): ReactNode {
   const hasActiveRow = activeSummary !== null && matchesFilter(activeSummary, filter);
   const rows = summaries.filter((summary) => matchesFilter(summary, filter));
 
+  function requestNextPage(): void {
+    if (status === 'partial' && !isFiltered) setPagedRowCount(rows.length + NEXT_PAGE_ROW_COUNT);
+  }
+
   return (
     <Screen
       title="History"
@@ -61,8 +65,8 @@ export function HistoryScreen(): ReactNode {
           renderItem={renderRow}
           initialNumToRender={FIRST_PAGE_ROW_COUNT}
           windowSize={7}
-          onEndReached={() => setPagedRowCount(rows.length + NEXT_PAGE_ROW_COUNT)}
-          onEndReachedThreshold={2}
+          onEndReached={requestNextPage}
+          onEndReachedThreshold={0.5}
           contentContainerStyle={styles.content}
           ListHeaderComponent={
             active && hasActiveRow ? (

@@ -64,6 +64,7 @@ export function DrillProgressView({
       {playedKinds.length > 1 && (
         <ChoiceTiles
           label="Drill"
+          isLabelHidden
           isWrapping
           options={playedKinds.map((value) => ({ value, label: DRILL_NAMES[value] }))}
           value={kind}
@@ -89,7 +90,7 @@ export function DrillProgressView({
           formatValue={formatAccuracy}
         />
         <TrendGraph
-          title={`Speed, in seconds ${PACE_UNITS[kind]}`}
+          title={`Seconds ${PACE_UNITS[kind]}`}
           trend={pace}
           minExtent={PACE_EXTENT}
           formatValue={formatPace}

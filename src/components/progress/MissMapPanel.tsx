@@ -77,7 +77,7 @@ export function MissMapPanel({ cellRecords }: Pick<StrategyProgress, 'cellRecord
         value={section}
         onChange={setSection}
       />
-      <View marginLeft={-SPACE.md}>
+      <View marginLeft={-SPACE.md} marginRight={-SPACE.xs}>
         <ChartGrid section={section} getCellAppearance={getCellAppearance} onPressCell={openCell} />
       </View>
       <XStack flexWrap="wrap" columnGap="$md" rowGap="$xs">

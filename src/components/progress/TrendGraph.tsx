@@ -38,19 +38,20 @@ export function TrendGraph({
 }: TrendGraphProps): ReactNode {
   const points = trend.map(({ value }, index) => ({ x: index, y: value, radius: POINT_RADIUS }));
   const sessionCount = trend.reduce((sum, point) => sum + point.sessionCount, 0);
-  const endPoints = trend.length > 1 ? [trend[0], trend[trend.length - 1]] : trend;
-  const changeText = endPoints.map(({ value }) => formatValue(value)).join(' to ');
+  const latestText = formatValue(trend[trend.length - 1].value);
+  const firstText = trend.length > 1 ? `, was ${formatValue(trend[0].value)}` : '';
 
   return (
     <YStack gap="$xs">
       <XStack flexWrap="wrap" alignItems="baseline" justifyContent="space-between" columnGap="$sm">
         <StrongText size="sm">{title}</StrongText>
         <FigureText size="sm" color="$goldBright">
-          {changeText}
+          {latestText}
+          <CaptionText>{firstText}</CaptionText>
         </FigureText>
       </XStack>
       <LineGraph
-        description={`${title} over ${formatQuantity(sessionCount, 'session')}: ${changeText}`}
+        description={`${title} over ${formatQuantity(sessionCount, 'session')}: ${latestText}${firstText}`}
         points={points}
         minExtent={minExtent}
         formatTick={formatTick ?? formatValue}

@@ -57,7 +57,8 @@ export function ReviewOverview({ loaded }: { readonly loaded: LoadedSession }): 
           <BodyText>{notes}</BodyText>
         </Panel>
       )}
-      {drill ? <DrillResultView loaded={loaded} /> : <SessionFigures summary={summary} />}
+      {summary.type === 'drill' && <DrillResultView loaded={loaded} />}
+      {summary.type === 'count' && <SessionFigures summary={summary} />}
       {hasCountGraph && <TrueCountPanel loaded={loaded} />}
     </YStack>
   );

@@ -10,7 +10,7 @@ import { SESSION_LIMITS, type Session } from '@/engine/session/session';
 import { getSessionTitle } from '@/engine/session/summary';
 import { formatInteger } from '@/engine/text/numbers';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
-import { useHistory } from '@/hooks/useStores';
+import { useHistory, useToasts } from '@/hooks/useStores';
 
 const TITLE = 'Label and notes';
 
@@ -22,9 +22,10 @@ function getLengthError(text: string, maxLength: number): string | undefined {
 
 function SessionNotesForm({ session }: { readonly session: Session }): ReactNode {
   const editSession = useHistory((state) => state.editSession);
+  const showToast = useToasts((state) => state.showToast);
   const [labelText, setLabelText] = useState(session.label);
   const [notesText, setNotesText] = useState(session.notes);
-  const isSavedRef = useRef(false);
+  const isSavingRef = useRef(false);
   const allowLeaving = useDiscardConfirmation(
     labelText !== session.label || notesText !== session.notes,
   );
@@ -33,12 +34,16 @@ function SessionNotesForm({ session }: { readonly session: Session }): ReactNode
   const labelError = getLengthError(label, SESSION_LIMITS.labelLength);
   const notesError = getLengthError(notes, SESSION_LIMITS.notesLength);
 
-  function saveChanges(): void {
-    if (isSavedRef.current) return;
-    isSavedRef.current = true;
-    void editSession(session.id, (stored) => ({ ...stored, label, notes }));
-    allowLeaving();
-    goBack();
+  async function saveChanges(): Promise<void> {
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
+    if (await editSession(session.id, (stored) => ({ ...stored, label, notes }))) {
+      allowLeaving();
+      goBack();
+    } else {
+      isSavingRef.current = false;
+      showToast('Your changes were not saved. Try again.', { tone: 'error' });
+    }
   }
 
   return (
@@ -49,7 +54,7 @@ function SessionNotesForm({ session }: { readonly session: Session }): ReactNode
           label="Save"
           variant="primary"
           disabled={Boolean(labelError ?? notesError)}
-          onPress={saveChanges}
+          onPress={() => void saveChanges()}
         />
       }
     >

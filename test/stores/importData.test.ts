@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getSessionKey } from '@/persistence/keys';
 import { INITIAL_SETTINGS } from '@/persistence/settingsDocument';

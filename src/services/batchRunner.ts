@@ -1,7 +1,8 @@
 import type { Clock } from './clock';
 import { SLICE_DURATION_MS, yieldToUi, type TaskOptions } from './taskRunner';
 
-const BATCH_SIZE = 10;
+/** A batch cannot be interrupted, and decoding one session takes milliseconds on Hermes. */
+const BATCH_SIZE = 4;
 
 /**
  * The asynchronous counterpart of `runTaskInSlices`, for work that reads or writes storage. Web

@@ -113,8 +113,8 @@ test('a dismissed import reports the sessions that it stored', async () => {
   const { storage, stores, transfer, importText } = await openDevice();
   storage.onWrite = () => transfer.getState().dismiss();
   await importText(await createBackupText(createSessionEntries(sessions)));
-  expect(storage.entries.size).toBe(10);
-  expect(listToastMessages(stores)).toEqual(['Import stopped after 10 of 25 sessions']);
+  expect(storage.entries.size).toBe(4);
+  expect(listToastMessages(stores)).toEqual(['Import stopped after 4 of 25 sessions']);
 });
 
 describe('a store that fills up during an import', () => {

@@ -1,8 +1,13 @@
 import '@expo/metro-runtime';
 
-import { registerApp } from '@/registerApp';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { AppRoot } from '@/AppRoot';
 import { createDeviceServices } from '@/services/deviceServices';
 import { registerOfflineCache } from '@/services/offlineCache';
 
-registerApp(createDeviceServices());
+const services = createDeviceServices();
+
+registerRootComponent(() => createElement(AppRoot, { services }));
 registerOfflineCache();

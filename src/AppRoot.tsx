@@ -1,5 +1,4 @@
 /// <reference types="expo/types" />
-import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -8,14 +7,11 @@ import type { Services } from '@/services/services';
 
 const routes = require.context('./app');
 
-/** Starts the app on `services`. Each entry point calls this once. */
-export function registerApp(services: Services): void {
-  function App(): ReactNode {
-    return (
-      <ServicesContext value={services}>
-        <ExpoRoot context={routes} />
-      </ServicesContext>
-    );
-  }
-  registerRootComponent(App);
+/** The whole app, running on the `services` that an entry point hands in. */
+export function AppRoot({ services }: { readonly services: Services }): ReactNode {
+  return (
+    <ServicesContext value={services}>
+      <ExpoRoot context={routes} />
+    </ServicesContext>
+  );
 }

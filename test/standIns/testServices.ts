@@ -7,6 +7,7 @@ import { singleInstanceLock } from '@/services/tabLock/tabLock';
 
 import { createMemoryFileService } from './memoryFileService';
 import { createMemoryStorage } from './memoryStorage';
+import { createSteppingClock } from './steppingClock';
 
 /** The real engines on empty in-memory storage, with seeded randomness. */
 export function createTestServices(overrides: Partial<Services> = {}): Services {
@@ -19,7 +20,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     haptics: { playTap: () => undefined },
     wakeLock: { acquireLock: () => () => undefined },
     equityEvaluator: createEquityEvaluator(systemClock),
-    ...createBlackjackServices(systemClock),
+    ...createBlackjackServices(createSteppingClock(0)),
     ...overrides,
   };
 }

@@ -9,8 +9,9 @@ import { extendSession, replaySession, type LoadedSession } from '@/engine/sessi
 import { createCardStep, HAND_START_STEP } from '@/engine/session/step';
 import { createBlackjackServices } from '@/services/blackjackServices';
 
-const stoppedClock = { getEpochMs: () => 0, getMonotonicMs: () => 0 };
-const { blackjackEvaluator } = createBlackjackServices(stoppedClock);
+import { createSteppingClock } from '../standIns/steppingClock';
+
+const { blackjackEvaluator } = createBlackjackServices(createSteppingClock(0));
 
 export function createEmptySession(presetSnapshot: RulePreset = SIX_DECK_PRESET) {
   return replaySession(

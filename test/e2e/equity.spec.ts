@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { chooseOption, expectFigure, getButton, openTab, pressButtons } from './support/actions';
@@ -192,7 +192,7 @@ test.describe('Range Picker', () => {
     await pressButtons(page, 'Save range');
     await expect(page.getByText('Saved “Early open”')).toBeVisible();
     await page.reload();
-    await pressButtons(page, 'My ranges', 'Use Early open', 'Done');
+    await pressButtons(page, 'Load', 'Use Early open', 'Done');
     await expect(page.getByText('38 combos · TT+, AQs+')).toBeVisible();
   });
 });

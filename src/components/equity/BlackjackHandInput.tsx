@@ -24,14 +24,15 @@ export function BlackjackHandInput({
   onSelectTarget,
 }: BlackjackHandInputProps): ReactNode {
   const { playerCards, dealerUp, removedCards, target } = draft;
+  const isCrowded = playerCards.length > 2;
   return (
     <FeltSurface padding="$xs" gap="$xs">
       <XStack role="radiogroup" aria-label="Next card goes to" gap="$xs">
         <HandSlot
           label={playerCards.length >= 2 ? `You · ${describeHandTotal(playerCards)}` : 'You'}
           cards={playerCards}
-          cardWidth={playerCards.length > 2 ? CROWDED_CARD_WIDTH : CARD_WIDTH}
-          hasPlaceholder={getHandTotal(playerCards).total < 21}
+          cardWidth={isCrowded ? CROWDED_CARD_WIDTH : CARD_WIDTH}
+          hasPlaceholder={!isCrowded && getHandTotal(playerCards).total < 21}
           isWide
           isSelected={target === 'player'}
           onPress={() => onSelectTarget('player')}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BodyText, FigureText } from '@/components/common/Typography';
 import { formatChance } from '@/engine/text/numbers';
+import { useFontScale } from '@/hooks/useFontScale';
 import { SPACE } from '@/theme/metrics';
 
 import { ShadedBar } from './ShadedBar';
@@ -14,6 +15,7 @@ interface ShareChartProps {
 
 /** A horizontal bar chart of probabilities. */
 export function ShareChart({ rows, labelWidth }: ShareChartProps): ReactNode {
+  const fontScale = useFontScale();
   return (
     <View role="list">
       {rows.map(({ label, fraction }) => {
@@ -26,7 +28,7 @@ export function ShareChart({ rows, labelWidth }: ShareChartProps): ReactNode {
             aria-label={`${label}: ${formatChance(fraction)}`}
             style={styles.row}
           >
-            <BodyText size="sm" width={labelWidth} color={color}>
+            <BodyText size="sm" width={labelWidth * fontScale} color={color}>
               {label}
             </BodyText>
             <View style={styles.bar}>

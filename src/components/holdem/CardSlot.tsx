@@ -49,7 +49,7 @@ export function CardSlot({ draft, errors, location, placeholder }: CardSlotProps
     isSelected && (card ? 'selected, press to remove' : 'selected'),
   ];
 
-  function handlePress(): void {
+  function selectOrRemoveCard(): void {
     if (card && isSelected) editHoldem((current) => removeCardAt(current, location));
     else selectSlot({ ...location, cardIndex: Math.min(location.cardIndex, cards.length) });
   }
@@ -57,7 +57,7 @@ export function CardSlot({ draft, errors, location, placeholder }: CardSlotProps
   return (
     <Touchable
       aria-label={`${describeLocation(location)}: ${spokenParts.filter(Boolean).join(', ')}`}
-      onPress={handlePress}
+      onPress={selectOrRemoveCard}
       style={[styles.slot, error && styles.invalid, isSelected && styles.selected]}
     >
       {card ? (

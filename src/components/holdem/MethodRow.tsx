@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { View, XStack } from 'tamagui';
 
 import { Button } from '@/components/common/Button';
@@ -13,6 +12,7 @@ import {
   type EquityMethod,
 } from '@/engine/holdem/methods';
 import { formatInteger } from '@/engine/text/numbers';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useCalculator } from '@/hooks/useStores';
 
 const MIN_TILES_WIDTH = 210;
@@ -26,7 +26,7 @@ interface MethodRowProps {
 export function MethodRow({ input, method }: MethodRowProps): ReactNode {
   const editHoldem = useCalculator((state) => state.editHoldem);
   const setOptions = useCalculator((state) => state.setOptions);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const offeredMethods = listOfferedMethods(input);
 
   return (

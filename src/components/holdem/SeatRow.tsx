@@ -13,6 +13,7 @@ import { MIN_SEATS } from '@/engine/holdem/equity';
 import type { SeatPercentages } from '@/engine/holdem/rounding';
 import { describeSeat, formatSeatName } from '@/engine/text/holdemLabels';
 import { formatQuantity } from '@/engine/text/numbers';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useCalculator } from '@/hooks/useStores';
 import { RADIUS, SIZE, SPACE } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
@@ -35,6 +36,8 @@ export function SeatRow({
   percentages,
 }: SeatRowProps): ReactNode {
   const editHoldem = useCalculator((state) => state.editHoldem);
+  const canRemove = draft.seats.length > MIN_SEATS;
+  const toolWidth = SIZE.touch * useFontScale() + (canRemove ? 0 : SPACE.md);
   const seat = draft.seats[seatIndex];
   const name = formatSeatName(seatIndex);
   const area = { area: 'seat', seatIndex } as const;
@@ -71,7 +74,7 @@ export function SeatRow({
           </>
         )}
         <SeatEquityBar name={name} percentages={percentages} />
-        <View style={styles.tool}>
+        <View style={[styles.row, { width: toolWidth, minWidth: SIZE.touch }]}>
           <ToolButton
             glyph={isRange ? 'copy' : 'grid'}
             label={isRange ? 'Cards' : 'Range'}
@@ -79,7 +82,7 @@ export function SeatRow({
             onPress={isRange ? clearRange : openRangePicker}
           />
         </View>
-        {draft.seats.length > MIN_SEATS && (
+        {canRemove && (
           <GlyphButton
             glyph="x"
             label={`Remove ${name}`}
@@ -116,5 +119,4 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     padding: SPACE.xs,
   },
-  tool: { width: 54, flexDirection: 'row' },
 });

@@ -92,7 +92,7 @@ function RangePicker({ seatIndex }: RangePickerProps): ReactNode {
         </FigureStrip>
         <RangeGrid range={range} variant={variant} onEdit={handleEdit} />
         <TopPercentSlider range={range} variant={variant} onEdit={handleEdit} />
-        <XStack>
+        <XStack marginTop="auto">
           <ToolButton glyph="rotate-ccw" label="Undo" disabled={!canUndo} onPress={handleUndo} />
           <ToolButton
             glyph="trash-2"

@@ -98,7 +98,7 @@ export function SavedRangesTool({ onChoose }: RangeChoiceProps): ReactNode {
 
   return (
     <>
-      <ToolButton glyph="folder" label="My ranges" onPress={() => setIsOpen(true)} />
+      <ToolButton glyph="folder" label="Load" onPress={() => setIsOpen(true)} />
       <BottomSheet title="My ranges" isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <NamedRangeList onChoose={chooseRange} />
       </BottomSheet>

@@ -7,12 +7,14 @@ import { FigureText } from '@/components/common/Typography';
 import { ShadedBar } from '@/components/equity/ShadedBar';
 import type { DeckVariant } from '@/engine/cards/deck';
 import { getRangePercent, getTopRange } from '@/engine/holdem/ranges/rangeSize';
+import { useFontScale } from '@/hooks/useFontScale';
 import { RADIUS, SIZE } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
 import { DRAG_SURFACE_STYLE, useDragResponder } from './useDragResponder';
 import type { RangeEditor } from './useSeatRange';
 
+const LABEL_WIDTH = 70;
 const THUMB_SIZE = 22;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -37,6 +39,7 @@ interface TopPercentSliderProps {
 }
 
 export function TopPercentSlider({ range, variant, onEdit }: TopPercentSliderProps): ReactNode {
+  const fontScale = useFontScale();
   const dragGroup = useRef<symbol | undefined>(undefined);
   const [requestedPercent, setRequestedPercent] = useState(0);
   const isTopRange = (candidate: number): boolean =>
@@ -64,7 +67,7 @@ export function TopPercentSlider({ range, variant, onEdit }: TopPercentSliderPro
 
   return (
     <XStack alignItems="center">
-      <FigureText size="sm" minWidth={68} color="$secondary">
+      <FigureText size="sm" minWidth={LABEL_WIDTH * fontScale} color="$secondary">
         {range.length > 0 && isTopRange(percent) ? `Top ${percent}%` : 'Top %'}
       </FigureText>
       <GlyphButton

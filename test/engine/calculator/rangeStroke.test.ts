@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getNearestCell, isInCellCorner, listHandsOnLine } from '@/engine/calculator/rangeStroke';
 import { getGridPosition, GRID_SIZE, HAND_CODES } from '@/engine/holdem/ranges/handCodes';

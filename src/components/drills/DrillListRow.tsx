@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Circle, XStack, YStack } from 'tamagui';
+import { XStack, YStack } from 'tamagui';
 
 import { Glyph } from '@/components/common/Glyph';
 import { Touchable } from '@/components/common/Touchable';
@@ -9,6 +9,7 @@ import { findBestRun, formatDrillResult, type DrillSummary } from '@/engine/dril
 import { DRILL_NAMES, type DrillKind } from '@/engine/drills/drillResult';
 
 import { DRILL_CATALOG } from './drillCatalog';
+import { GlyphDisc } from './GlyphDisc';
 
 interface DrillListRowProps {
   readonly kind: DrillKind;
@@ -40,9 +41,7 @@ export function DrillListRow({ kind, runs, isHistoryComplete }: DrillListRowProp
   return (
     <Touchable onPress={() => router.navigate(`/drill/${kind}`)}>
       <XStack alignItems="center" gap="$md">
-        <Circle size={40} backgroundColor="$goldFaint">
-          <Glyph name={glyph} />
-        </Circle>
+        <GlyphDisc glyph={glyph} diameter={40} color="gold" fill="goldFaint" />
         <YStack flex={1}>
           <XStack alignItems="center">
             <StrongText flex={1}>{DRILL_NAMES[kind]}</StrongText>

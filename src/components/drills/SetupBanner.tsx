@@ -8,11 +8,10 @@ import { BodyText } from '@/components/common/Typography';
 import { parseCardCodes } from '@/engine/cards/card';
 import { CARDS_PER_DECK } from '@/engine/counting/counts';
 import type { DrillKind } from '@/engine/drills/drillResult';
-import { SPACE } from '@/theme/metrics';
 
 import { DRILL_CATALOG } from './drillCatalog';
 
-const PICTURE_HEIGHT = { min: 44, max: 126 } as const;
+const PICTURE_HEIGHT = { min: 44, max: 140, share: 0.75 } as const;
 const FAN_ANGLE_DEG = 8;
 
 function CardFan({ cardCodes, cardWidth }: { cardCodes: string; cardWidth: number }): ReactNode {
@@ -35,7 +34,7 @@ function CardFan({ cardCodes, cardWidth }: { cardCodes: string; cardWidth: numbe
 export function SetupBanner({ kind }: { readonly kind: DrillKind }): ReactNode {
   const { instructions, pictureCardCodes } = DRILL_CATALOG[kind];
   const [freeHeight, setFreeHeight] = useState(0);
-  const height = Math.min(freeHeight - SPACE.lg, PICTURE_HEIGHT.max);
+  const height = Math.min(freeHeight * PICTURE_HEIGHT.share, PICTURE_HEIGHT.max);
 
   return (
     <FeltSurface flexGrow={1} padding="$lg">

@@ -69,9 +69,12 @@ function pickStopPositions(
 }
 
 export function dealCountRun(options: CountDealOptions, random: RandomSource): CountDeal {
-  const { cardsPerFlash } = options;
+  const { cardsPerFlash, hasStops } = options;
   const cards = shuffleCards(options, random);
-  const heldBackCounts = HELD_BACK_COUNTS.filter((count) => count % cardsPerFlash === 0);
+  const maxHeldBackCount = cards.length - (hasStops ? 2 : 1) * MIN_STOP_SPACING;
+  const heldBackCounts = HELD_BACK_COUNTS.filter(
+    (count) => count % cardsPerFlash === 0 && count <= maxHeldBackCount,
+  );
   const heldBackCards = cards.splice(0, pickItem(random, heldBackCounts));
   const flashes = Array.from({ length: cards.length / cardsPerFlash }, (_, index) =>
     cards.slice(index * cardsPerFlash, (index + 1) * cardsPerFlash),

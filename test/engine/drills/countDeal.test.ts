@@ -59,19 +59,21 @@ function assertForAnyRun(checkRun: (run: ReturnType<typeof playRun>) => void) {
 }
 
 describe.each(DECK_VARIANTS)('with the %s deck', (variant) => {
-  const cases = DECK_COUNTS.flatMap((deckCount) =>
-    FLASH_SIZES.map((cardsPerFlash) => ({ deckCount, cardsPerFlash })),
-  );
+  // Stops change the number of cards held back in a short run only.
+  const cases = FLASH_SIZES.flatMap((cardsPerFlash) => [
+    { deckCount: 0.5, cardsPerFlash, hasStops: true },
+    ...DECK_COUNTS.map((deckCount) => ({ deckCount, cardsPerFlash, hasStops: false })),
+  ]);
 
   test.each(cases)(
-    'at most one run in five ends on 0: $deckCount decks, $cardsPerFlash per flash',
+    'at most one run in five ends on 0: $deckCount decks, $cardsPerFlash per flash, stops $hasStops',
     (length) => {
       // The shortest runs are nearest the limit, so they get the largest sample.
       const runCount = Math.round(4000 / length.deckCount);
       const random = createSeededRandom(1);
       const finalCounts = Array.from(
         { length: runCount },
-        () => dealCountRun({ ...length, variant, hasStops: false }, random).stops[0].runningCount,
+        () => dealCountRun({ ...length, variant }, random).stops[0].runningCount,
       );
       expect(finalCounts.filter((count) => count === 0).length / runCount).toBeLessThanOrEqual(0.2);
     },
@@ -96,6 +98,12 @@ test('every flash has cardsPerFlash cards', () => {
     expect(new Set(deal.flashes.map((flash) => flash.length))).toEqual(
       new Set([options.cardsPerFlash]),
     );
+  });
+});
+
+test('a run has an intermediate stop exactly when hasStops is set', () => {
+  assertForAnyRun(({ deal, options }) => {
+    expect(deal.stops.length > 1).toBe(options.hasStops);
   });
 });
 

@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
-import { Circle, YStack } from 'tamagui';
+import { YStack } from 'tamagui';
 
 import { FeltSurface } from '@/components/cards/FeltSurface';
-import { Glyph, type GlyphName } from '@/components/common/Glyph';
+import type { GlyphName } from '@/components/common/Glyph';
 import { Tag } from '@/components/common/Tag';
 import { BodyText, TitleText } from '@/components/common/Typography';
 import type { DrillTotals } from '@/engine/drills/drillResult';
 import { formatQuantity, formatSigned } from '@/engine/text/numbers';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ColorName } from '@/theme/palette';
+
+import { GlyphDisc } from '../GlyphDisc';
 
 interface Headline {
   readonly title: string;
@@ -64,9 +66,7 @@ export function ResultHeadline({ drill, isPersonalBest }: ResultHeadlineProps): 
 
   return (
     <FeltSurface flexDirection="row" alignItems="center" gap="$lg" padding="$lg">
-      <Circle size={56} borderWidth={2} borderColor={`$${color}`} backgroundColor="$shade">
-        <Glyph name={glyph} size={28} color={color} />
-      </Circle>
+      <GlyphDisc glyph={glyph} diameter={52} color="onGold" fill={color} />
       <YStack role="alert" flex={1} alignItems="flex-start" gap={2}>
         {isPersonalBest && <Tag label="Personal best" color="gold" isFilled />}
         <TitleText size="xxl">{title}</TitleText>

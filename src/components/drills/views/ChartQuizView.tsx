@@ -52,7 +52,7 @@ function ChartQuizRun({
   // Calculates while the user thinks, so that grading finds the result cached.
   useBlackjackEvaluation(question);
 
-  function chooseAction(action: Action): void {
+  function submitAction(action: Action): void {
     submitAnswer(gradeChartAnswer(question, action, blackjackEvaluator.evaluate(question)));
   }
 
@@ -60,7 +60,7 @@ function ChartQuizRun({
     <QuestionLayout
       sequence={sequence}
       prompt="What is the chart play?"
-      controls={<ActionButtons legalActions={legalActions} onChoose={chooseAction} />}
+      controls={<ActionButtons legalActions={legalActions} onChoose={submitAction} />}
       explainAnswer={explainChartAnswer}
     >
       <HandStage situation={question.situation} />
@@ -81,8 +81,10 @@ export function ChartQuizView({
   const active = useActiveSession((state) => state.active);
   const { summaries, status } = useSessionSummaries(usesMistakes ? Infinity : 0);
   const activeSummaries = active ? [summarizeSession(active)] : [];
-  const missWeights = getMissWeights(usesMistakes ? [...activeSummaries, ...summaries] : []);
   const isLoading = usesMistakes && (status === 'unloaded' || status === 'partial');
+  const missWeights = getMissWeights(
+    usesMistakes && !isLoading ? [...activeSummaries, ...summaries] : [],
+  );
 
   function describeMistakes(): string {
     if (!usesMistakes) return 'Favour the hands you have missed';

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { XStack } from 'tamagui';
 
+import { CARD_ASPECT_RATIO } from '@/components/cards/CardGraphic';
 import { FeltSurface } from '@/components/cards/FeltSurface';
 import { RankKeypad } from '@/components/cards/RankKeypad';
 import { Button } from '@/components/common/Button';
@@ -16,7 +17,9 @@ import { RunLayout } from '../run/RunLayout';
 import { useRunControls } from '../run/useRunControls';
 import { useStageSize } from '../run/useStageSize';
 
-const CARD_WIDTH = { min: 28, max: 46 } as const;
+const CARD_WIDTH_RANGE = { min: 28, max: 64 } as const;
+/** The keypad, the feedback and the labels of the two rows of cards. */
+const RESERVED_HEIGHT = 356;
 
 interface RecallEntryProps {
   /** The run that was shown. */
@@ -37,8 +40,9 @@ export function RecallEntry({
 }: RecallEntryProps): ReactNode {
   const [entered, setEntered] = useState<readonly Card[]>([]);
   const isEditable = !useRunControls().isPaused && answer === null;
-  const fittedWidth = useStageSize(0).width / cards.length - SPACE.xs;
-  const cardWidth = Math.min(CARD_WIDTH.max, Math.max(CARD_WIDTH.min, fittedWidth));
+  const { width, height } = useStageSize(RESERVED_HEIGHT);
+  const fittedWidth = Math.min(width / cards.length - SPACE.xs, height / 2 / CARD_ASPECT_RATIO);
+  const cardWidth = Math.min(CARD_WIDTH_RANGE.max, Math.max(CARD_WIDTH_RANGE.min, fittedWidth));
 
   function enterRank(rank: Rank): void {
     setEntered((current) => [...current, { rank, suit: null }].slice(0, cards.length));

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { XStack, YStack } from 'tamagui';
 import { useStore, type StoreApi } from 'zustand';
 
 import { RunProgress } from '@/components/common/RunProgress';
 import { BodyText, CaptionText, FigureText } from '@/components/common/Typography';
 import { formatInteger, formatPercent, formatQuantity } from '@/engine/text/numbers';
+import { useServices } from '@/hooks/useServices';
 import { useActiveSession } from '@/hooks/useStores';
 import type { Backup } from '@/persistence/backup/createBackup';
 import { countPlannedRecords, isPlanEmpty, type ImportPlan } from '@/persistence/backup/importPlan';
@@ -35,6 +36,10 @@ function ProgressView({
   label,
 }: Pick<TransferStepProps, 'transfer'> & { readonly label: string }): ReactNode {
   const progress = useStore(transfer, (state) => state.progress);
+  const { wakeLock } = useServices();
+  // Android stops timers when the screen turns off, which would pause a long transfer.
+  useEffect(() => wakeLock.acquireLock(), [wakeLock]);
+
   return (
     <YStack gap="$sm" paddingVertical="$md">
       <XStack justifyContent="space-between" gap="$md">

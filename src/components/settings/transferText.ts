@@ -9,8 +9,8 @@ export interface ProblemText {
 
 /** Rounds up, so that a file just over the limit never shows the limit as its size. */
 export function formatFileSize(sizeBytes: number): string {
-  if (sizeBytes < BYTES_PER_MB) return `${Math.ceil(sizeBytes / 1000)} KB`;
-  return `${Math.ceil((sizeBytes * 10) / BYTES_PER_MB) / 10} MB`;
+  if (sizeBytes < BYTES_PER_MB) return `${Math.ceil(sizeBytes / 1000)}\u00A0KB`;
+  return `${Math.ceil((sizeBytes * 10) / BYTES_PER_MB) / 10}\u00A0MB`;
 }
 
 export function describeFileProblem(cause: FileProblem): ProblemText {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DECK_VARIANTS } from '@/engine/cards/deck';
 import { sumHiLoTags } from '@/engine/counting/counts';

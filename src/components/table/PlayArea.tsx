@@ -12,7 +12,7 @@ import { FeltLettering } from './FeltLettering';
 import { HandLabel } from './HandLabel';
 
 const LABEL_HEIGHT = 20;
-const MIN_HEIGHT = 270;
+const MIN_HEIGHT = 256;
 /** The centres of the tray and the shoe, from the top corners of the play area. */
 const CORNER_OFFSET = { x: 20, y: -34 } as const;
 

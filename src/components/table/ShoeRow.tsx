@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CountFigures } from '@/components/blackjack/CountFigures';
 import { DiscardTray } from '@/components/cards/DiscardTray';
@@ -13,10 +13,12 @@ import { countDiscards, type TableView } from '@/engine/table/tableView';
 import { ShoeStack } from './ShoeStack';
 
 const CORNER_WIDTH = 40;
+const MAX_STRIP_WIDTH = 216;
 
 /** The discard tray and the shoe in the corners of the felt, with the count between them. */
 export function ShoeRow({ view }: { readonly view: TableView }): ReactNode {
   const { table, state } = view;
+  const { fontScale } = useWindowDimensions();
   const shoeSize = table.setup.cards.length;
   return (
     <View style={styles.row}>
@@ -26,7 +28,12 @@ export function ShoeRow({ view }: { readonly view: TableView }): ReactNode {
         width={CORNER_WIDTH}
         hasDeckMarks
       />
-      <FigureStrip flexBasis={196} flexGrow={0.4} borderColor="$goldFaint" backgroundColor="$shade">
+      <FigureStrip
+        flex={1}
+        maxWidth={MAX_STRIP_WIDTH * Math.max(fontScale, 1)}
+        borderColor="$goldFaint"
+        backgroundColor="$shade"
+      >
         <CountFigures shoe={state} isCountHidden={table.setup.helpLevel !== 'guided'} />
         <Figure
           label="Decks"

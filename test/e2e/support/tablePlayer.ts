@@ -1,0 +1,66 @@
+import type { Locator, Page } from '@playwright/test';
+
+import strategy from '../../fixtures/basic-strategy.json';
+import { buildStorageEntries, type TableGame } from '../../support/tableBuilders';
+import { getButton, openWithStorage } from './actions';
+
+type ChartRows = Record<string, string>;
+
+const ACTION_LABELS: Record<string, string> = { H: 'Hit', S: 'Stand', D: 'Double', P: 'Split' };
+const CONTROL_PATTERN = /^(Deal|Shuffle|Enter count|Stand|No insurance)$/;
+
+const publishedChart: Record<'hard' | 'soft' | 'pairs', ChartRows> = strategy.charts.find(
+  ({ variant, decks, h17, das, surrender }) =>
+    variant === 'std52' && decks === 6 && !h17 && das && surrender === 'none',
+)!;
+
+export async function openTable(page: Page, game: TableGame) {
+  await openWithStorage(page, buildStorageEntries(game), '/table');
+}
+
+export function getPlayArea(page: Page) {
+  return page.getByRole('group', { name: 'Table', exact: true });
+}
+
+export function getDrawnCards(page: Page) {
+  return getPlayArea(page).getByRole('img', { name: / of |Face-down/, includeHidden: true });
+}
+
+export function readLabels(locator: Locator) {
+  return locator.evaluateAll((elements) => elements.map((element) => element.ariaLabel ?? ''));
+}
+
+/** Waits until the table accepts input, and returns the label of a control that it offers. */
+export async function waitForControl(page: Page) {
+  await page.getByLabel(/^Dealer:/).waitFor();
+  return page
+    .getByRole('button', { name: CONTROL_PATTERN, disabled: false })
+    .getAttribute('aria-label');
+}
+
+/** Sums the Hi-Lo tags of spoken card names, independently of the app's own counting. */
+export function sumTags(cardNames: string[]) {
+  const countMatches = (pattern: RegExp) => cardNames.filter((name) => pattern.test(name)).length;
+  return countMatches(/^[2-6] of/) - countMatches(/^(10|Jack|Queen|King|Ace) of/);
+}
+
+/** Returns the hand to play, for example "Hard 16 v 10" or "8,8 v A". */
+export async function readTurn(page: Page) {
+  return (await page.getByText(/^Your turn: /).innerText()).replace('Your turn: ', '');
+}
+
+/** Looks `turn` up in the published chart for "6-deck S17 DAS". */
+export async function findChartAction(page: Page, turn: string) {
+  const [hand, upCard] = turn.split(' v ');
+  const [prefix, value] = hand.split(/[ ,]/);
+  const sections: Record<string, ChartRows> = {
+    Hard: publishedChart.hard,
+    Soft: publishedChart.soft,
+  };
+  const row = sections[prefix]?.[value] ?? publishedChart.pairs[value === '10' ? 'T' : value];
+  const [code, fallbackCode] = row
+    .split(' ')
+    [upCard === 'A' ? 9 : Number(upCard) - 2].toUpperCase();
+  const isLegal = await getButton(page, ACTION_LABELS[code]).isEnabled();
+  return ACTION_LABELS[isLegal ? code : fallbackCode];
+}

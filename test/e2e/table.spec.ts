@@ -1,0 +1,186 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { getTableRequest } from '@/engine/table/tableRequest';
+
+import {
+  answerRequest,
+  buildStorageEntries,
+  createGame,
+  playUntil,
+} from '../support/tableBuilders';
+import {
+  chooseOption,
+  expectFigure,
+  getButton,
+  openWithStorage,
+  pressButtons,
+} from './support/actions';
+import { expect, test } from './support/fixtures';
+import {
+  findChartAction,
+  getDrawnCards,
+  getPlayArea,
+  openTable,
+  readLabels,
+  readTurn,
+  sumTags,
+  waitForControl,
+} from './support/tablePlayer';
+
+/** One spot gets 3,4 v 6, then a 4. The dealer then busts. */
+const LOW_HAND_SEED = 24;
+/** Each of three spots gets a pair that resplits to four hands. */
+const TWELVE_HAND_SEED = 55366;
+const MISTAKE_COUNT = 3;
+
+function createGameAtCountCheck() {
+  const game = createGame({ helpLevel: 'coached' });
+  return playUntil(game, (table) => getTableRequest(table).kind === 'countCheck');
+}
+
+async function passCountCheck(page: Page, count: number) {
+  await pressButtons(page, 'Enter count');
+  const dialog = page.getByRole('dialog', { name: 'Running count?' });
+  await expect(getButton(dialog, 'Submit')).toBeInViewport({ ratio: 1 });
+  await pressButtons(
+    dialog,
+    ...[...String(count)].map((key) => key.replace('-', 'Minus')),
+    'Submit',
+  );
+  await expect(getPlayArea(page).getByRole('alert')).toHaveText(/^CorrectThe running count/);
+}
+
+async function expectSameTableAfterReload(page: Page) {
+  const expected = await readLabels(getPlayArea(page).getByRole('group'));
+  await page.reload();
+  await waitForControl(page);
+  expect(await readLabels(getPlayArea(page).getByRole('group'))).toEqual(expected);
+}
+
+test('a whole shoe is played and counted from the screen, and Review lists its mistakes', async ({
+  page,
+}) => {
+  test.slow();
+  await openTable(page, createGame({ seed: 2, spotCount: 3, helpLevel: 'coached' }));
+  const discards: string[] = [];
+  const mistakes: RegExp[] = [];
+  let checkCount = 0;
+  let reloadCount = 0;
+
+  for (
+    let control = await waitForControl(page);
+    control !== 'Shuffle';
+    control = await waitForControl(page)
+  ) {
+    const tableCards = await readLabels(getDrawnCards(page));
+    if (control === 'Enter count') {
+      await passCountCheck(page, sumTags([...discards, ...tableCards]));
+      checkCount += 1;
+    } else if (control === 'Stand') {
+      const turn = await readTurn(page);
+      const chartAction = await findChartAction(page, turn);
+      const isMistake = mistakes.length < MISTAKE_COUNT && /^Hard (9|10|11) /.test(turn);
+      if (isMistake) mistakes.push(new RegExp(`${turn}.*Stand instead of ${chartAction}`, 'i'));
+      await pressButtons(page, isMistake ? 'Stand' : chartAction);
+      if (chartAction === 'Split' && !turn.startsWith('A')) {
+        await waitForControl(page);
+        await expect(page.getByLabel(/, hand \d: .*Your turn$/)).toBeVisible();
+        await expectSameTableAfterReload(page);
+        reloadCount += 1;
+      }
+    } else {
+      if (control === 'Deal') discards.push(...tableCards);
+      await pressButtons(page, control!);
+    }
+  }
+
+  await expect(page.getByText('Cut card reached')).toBeVisible();
+  const cardCount = discards.length + (await getDrawnCards(page).count());
+  expect(cardCount).toBeGreaterThanOrEqual(0.75 * 312);
+  expect(checkCount).toBeGreaterThanOrEqual(5);
+  expect(reloadCount).toBeGreaterThanOrEqual(1);
+  expect(mistakes).toHaveLength(MISTAKE_COUNT);
+
+  await pressButtons(page, 'Shuffle');
+  await expect(page.getByText('The count restarts at 0')).toBeVisible();
+  await pressButtons(page, 'End session');
+  await expectFigure(page, 'Cards', String(cardCount));
+  await pressButtons(page, 'Review session');
+  await chooseOption(page, 'Errors only');
+  await expect(page.getByRole('button', { name: /Hand \d+ ·/ })).toHaveText(mistakes);
+});
+
+test('Session setup deals only when asked to', async ({ page }) => {
+  await page.goto('/setup');
+  await expect(page.getByRole('radio', { name: 'Log my own cards' })).toBeChecked();
+  await chooseOption(page, 'Deal for me');
+  await chooseOption(page, 'Exam');
+  await pressButtons(page, 'Start session');
+  await expect(page.getByText('Exam · 6-deck S17 DAS')).toBeVisible();
+});
+
+test('a count check that is due survives a reload', async ({ page }) => {
+  await openTable(page, createGameAtCountCheck());
+  await pressButtons(page, 'Enter count');
+  await page.reload();
+  expect(await waitForControl(page)).toBe('Enter count');
+});
+
+test('two presses before a render play once', async ({ page }) => {
+  await openTable(page, answerRequest(createGame({ seed: LOW_HAND_SEED })));
+  await waitForControl(page);
+  await getButton(page, 'Hit').evaluate((button: HTMLElement) => [button.click(), button.click()]);
+  await waitForControl(page);
+  expect(await readTurn(page)).toBe('Hard 11 v 6');
+});
+
+test('a round is played by keyboard', async ({ page }) => {
+  await openTable(page, createGame({ seed: LOW_HAND_SEED }));
+  for (const key of ['Enter', 'h', 's']) {
+    await waitForControl(page);
+    await page.keyboard.press(key);
+  }
+  await expect(page.getByText('11 Win')).toBeVisible();
+});
+
+test('a record that does not match its seed is reported as unreadable', async ({ page }) => {
+  const entries = JSON.stringify(buildStorageEntries(answerRequest(createGame({ seed: 987654 }))));
+  await openWithStorage(page, JSON.parse(entries.replace('987654', '1')), '/table');
+  await expect(page.getByText('1 record could not be read')).toBeVisible();
+});
+
+for (const reducedMotion of ['no-preference', 'reduce'] as const) {
+  test(`twelve hands leave every index visible with motion "${reducedMotion}"`, async ({
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    await openTable(page, answerRequest(createGame({ seed: TWELVE_HAND_SEED, spotCount: 3 })));
+    while ((await waitForControl(page)) === 'Stand') {
+      await pressButtons(page, (await getButton(page, 'Split').isEnabled()) ? 'Split' : 'Stand');
+    }
+    await expect(page.getByLabel(/^Spot \d, hand \d:/)).toHaveCount(12);
+
+    const countCoveredIndexes = () =>
+      getDrawnCards(page).evaluateAll((cards) => {
+        const boxes = cards.map((card) => card.getBoundingClientRect());
+        return boxes.filter((box, index) => {
+          const [x, y] = [box.left + 0.45 * box.width, box.top + 0.45 * box.width];
+          return boxes
+            .slice(index + 1)
+            .some(({ left, right, top, bottom }) => left < x && x < right && top < y && y < bottom);
+        }).length;
+      });
+    await expect.poll(countCoveredIndexes).toBe(0);
+    for (const card of await getDrawnCards(page).all())
+      await expect(card).toBeInViewport({ ratio: 0.99 });
+  });
+}
+
+test('the table has no accessibility violations', async ({ page }) => {
+  await openTable(page, answerRequest(createGame({ seed: LOW_HAND_SEED })));
+  await pressButtons(page, 'Hit');
+  await waitForControl(page);
+  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+  expect(violations).toEqual([]);
+});

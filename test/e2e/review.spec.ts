@@ -110,6 +110,15 @@ test('leaving with unsaved notes asks first', async ({ page }) => {
   await expect(page.getByRole('textbox', { name: 'Notes' })).toHaveValue('Draft');
 });
 
+test("the browser's Back button asks before it discards notes", async ({ page }) => {
+  await openReview(page, threeVerdicts);
+  await pressButtons(page, 'Edit label and notes');
+  await page.getByRole('textbox', { name: 'Notes' }).pressSequentially('Draft');
+  await page.evaluate(() => history.back());
+  await pressButtons(page, 'Discard');
+  await expect(page.getByRole('heading', { name: 'Session Review' })).toBeVisible();
+});
+
 test('an overlong label is refused, not cut', async ({ page }) => {
   await openReview(page, threeVerdicts);
   await pressButtons(page, 'Edit label and notes');

@@ -45,7 +45,7 @@ export function FilterMenu<Value extends string>({
         onPress={() => setIsOpen(true)}
         style={[tileStyles.tile, styles.tile, value !== null && tileStyles.selected]}
       >
-        <StrongText flex={1} size="sm" color={`$${color}`} numberOfLines={1}>
+        <StrongText flexShrink={1} size="sm" color={`$${color}`} numberOfLines={1}>
           {selectedLabel ?? label}
         </StrongText>
         <Glyph name="chevron-down" size={16} color={color} />
@@ -65,7 +65,10 @@ export function FilterMenu<Value extends string>({
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    maxWidth: '100%',
+    justifyContent: 'space-between',
+    gap: SPACE.xs,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACE.md,

@@ -43,7 +43,7 @@ export function HistoryFilters({ filter, summaries, onChange }: HistoryFiltersPr
   );
 
   return (
-    <XStack gap="$sm" paddingHorizontal="$gutter" paddingBottom="$md">
+    <XStack flexWrap="wrap" gap="$sm" paddingHorizontal="$gutter" paddingBottom="$md">
       <FilterMenu
         label="Game"
         allLabel="All games"

@@ -46,9 +46,9 @@ export function HandEntry({ hand, handNumber, rules, onPress }: HandEntryProps):
         borderColor={isCostly ? '$negative' : '$border'}
         backgroundColor={isCostly ? '$track' : '$panel'}
       >
-        <XStack alignItems="center" justifyContent="space-between" gap="$sm">
+        <XStack flexWrap="wrap" alignItems="center" gap="$sm">
           <SituationCards situation={hand.situation} />
-          <YStack flexShrink={1}>
+          <YStack flexGrow={1} flexShrink={1}>
             <StrongText textAlign="right">{describeHand(hand)}</StrongText>
             <CaptionText size="xs" textAlign="right">
               {`Hand ${handNumber} · True\u00A0count\u00A0${formatTrueCount(hand.trueCountAtDecision)}`}

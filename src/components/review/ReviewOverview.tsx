@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/common/Button';
@@ -26,13 +27,13 @@ export function ReviewOverview({ loaded }: { readonly loaded: LoadedSession }): 
   return (
     <YStack gap="$md">
       <SessionHeading summary={summary} />
-      <XStack gap="$sm">
+      <XStack flexWrap="wrap" gap="$sm">
         <Button
           label="Edit"
           aria-label="Edit label and notes"
           glyph="edit-2"
           isCompact
-          isFlexible
+          style={styles.action}
           onPress={() => router.navigate(`/review/edit/${id}`)}
         />
         <Button
@@ -40,7 +41,7 @@ export function ReviewOverview({ loaded }: { readonly loaded: LoadedSession }): 
           aria-label="Export session"
           glyph="share"
           isCompact
-          isFlexible
+          style={styles.action}
           onPress={() => exportSession(loaded)}
         />
         <Button
@@ -48,7 +49,7 @@ export function ReviewOverview({ loaded }: { readonly loaded: LoadedSession }): 
           aria-label="Delete session"
           glyph="trash-2"
           isCompact
-          isFlexible
+          style={styles.action}
           onPress={() => confirmDeletion(summary)}
         />
       </XStack>
@@ -63,3 +64,5 @@ export function ReviewOverview({ loaded }: { readonly loaded: LoadedSession }): 
     </YStack>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

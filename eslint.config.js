@@ -57,6 +57,18 @@ module.exports = defineConfig([
         },
       ],
       'no-restricted-properties': ['error', ...METHODS_MISSING_FROM_HERMES],
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^zod(?!/v3$)',
+              message:
+                'Import zod/v3: Metro cannot tree-shake the 600 KB of the other entry points.',
+            },
+          ],
+        },
+      ],
       'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'],
     },
   },

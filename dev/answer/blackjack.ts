@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createSituation, getLegalActions } from '@/engine/blackjack/actions';
 import type { ActionEvs, BlackjackInput, DealerDistribution } from '@/engine/blackjack/evaluation';
@@ -12,14 +12,14 @@ import { createBlackjackServices } from '@/services/blackjackServices';
 import { systemClock } from '@/services/clock';
 
 export const tableRulesSchema = z.object({
-  decks: z.int().min(PRESET_LIMITS.decks.min).max(PRESET_LIMITS.decks.max),
+  decks: z.number().int().min(PRESET_LIMITS.decks.min).max(PRESET_LIMITS.decks.max),
   variant: z.enum(DECK_VARIANTS),
   h17: z.boolean(),
   das: z.boolean(),
 });
 
 const caseSchema = tableRulesSchema.extend({
-  remaining: z.array(z.int().nonnegative()).length(10),
+  remaining: z.array(z.number().int().nonnegative()).length(10),
   player: z.string().min(2),
   up: z.string().min(1),
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { SuitedCard } from '@/engine/cards/card';
 import { parseCardText } from '@/engine/cards/cardText';
@@ -11,7 +11,7 @@ import { createEquityEvaluator } from '@/services/equityEvaluator';
 const cardsSchema = z.string().transform((text, context): SuitedCard[] => {
   const parsed = parseCardText(text);
   if (parsed.ok) return parsed.cards;
-  context.addIssue(parsed.message);
+  context.addIssue({ code: 'custom', message: parsed.message });
   return z.NEVER;
 });
 
@@ -22,8 +22,8 @@ const caseSchema = z.object({
       range: z.array(z.string()).default([]),
     }),
   ),
-  board: cardsSchema.default([]),
-  dead: cardsSchema.default([]),
+  board: cardsSchema.default(''),
+  dead: cardsSchema.default(''),
   variant: z.enum(DECK_VARIANTS).default('std52'),
 });
 
@@ -34,7 +34,7 @@ const fileSchema = z.object({
 
 async function answerCase(content: unknown): Promise<unknown> {
   const parsed = caseSchema.safeParse(content);
-  if (!parsed.success) return { error: z.prettifyError(parsed.error) };
+  if (!parsed.success) return { error: parsed.error.issues[0].message };
   const input = parsed.data;
   const [problem] = findInputProblems(input);
   if (problem) return { error: problem.message };

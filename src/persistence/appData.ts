@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { RulePreset } from '@/engine/presets/preset';
 import type { LoadedSession } from '@/engine/session/sessionState';
@@ -38,7 +38,7 @@ export async function openAppData(
   const [settings, presets, pointer] = await Promise.all([
     openSettingsDocument(storage),
     openListDocument(storage, 'presets', userPresetSchema),
-    openDocument(storage, 'activeSessionId', z.nullable(z.string())),
+    openDocument(storage, 'activeSessionId', z.string().nullable()),
   ]);
 
   // The pointer is set before a session's first write and cleared after its last, so a kill can

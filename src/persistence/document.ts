@@ -1,4 +1,4 @@
-import type { ZodMiniType } from 'zod/mini';
+import type { ZodType } from 'zod/v3';
 
 import { getSlotKey, type DocumentKey } from './keys';
 import type { OrderedStorage, ReadResult } from './orderedStorage';
@@ -13,7 +13,7 @@ export interface OpenDocument<Value> {
   saveValue(value: Value | null): Promise<boolean>;
 }
 
-function parseSlot<Value>(text: ReadResult, schema: ZodMiniType<Value>): Value | undefined {
+function parseSlot<Value>(text: ReadResult, schema: ZodType<Value>): Value | undefined {
   try {
     return typeof text === 'string' ? schema.parse(JSON.parse(text)) : undefined;
   } catch {
@@ -28,7 +28,7 @@ function parseSlot<Value>(text: ReadResult, schema: ZodMiniType<Value>): Value |
 export async function openDocument<Value>(
   storage: OrderedStorage,
   documentKey: DocumentKey,
-  schema: ZodMiniType<Value>,
+  schema: ZodType<Value>,
 ): Promise<OpenDocument<Value>> {
   const values: Value[] = [];
   const writableKeys: string[] = [];

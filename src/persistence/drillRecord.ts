@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { CellKey } from '@/engine/blackjack/chartCell';
 import { formatCardCodes, parseCardCodes } from '@/engine/cards/card';
@@ -10,7 +10,7 @@ const ANSWER_CARDS_PATTERN = /^([2-9TJQKA][shdc]){1,5}( ([2-9TJQKA][shdc]){1,5})
 const HELD_BACK_PATTERN = /^([2-9TJQKA][shdc]){0,15}$/;
 const MAX_ANSWER_COUNT = 500;
 
-const answerTextSchema = z.string().check(z.maxLength(200));
+const answerTextSchema = z.string().max(200);
 
 /** [prompt, given, expected, isCorrect, cellKey, evLoss, cardCodes] */
 const answerRecordSchema = z.tuple([
@@ -18,21 +18,21 @@ const answerRecordSchema = z.tuple([
   answerTextSchema,
   answerTextSchema,
   z.boolean(),
-  z.nullable(z.string().check(z.regex(CELL_KEY_PATTERN))),
-  z.nullable(z.number()),
-  z.nullable(z.string().check(z.regex(ANSWER_CARDS_PATTERN))),
+  z.string().regex(CELL_KEY_PATTERN).nullable(),
+  z.number().finite().nullable(),
+  z.string().regex(ANSWER_CARDS_PATTERN).nullable(),
 ]);
 
 /** `items` and `correctCount` are not stored: they follow from `answers`. */
 export const drillRecordSchema = z.object({
   kind: z.enum(DRILL_KINDS),
-  speedSec: z.number().check(z.gte(0)),
-  enteredCount: z.nullable(z.int()),
-  actualCount: z.nullable(z.int()),
-  durationMs: z.int().check(z.gte(0)),
-  score: z.nullable(z.number().check(z.gte(0))),
-  answers: z.array(answerRecordSchema).check(z.minLength(1), z.maxLength(MAX_ANSWER_COUNT)),
-  heldBack: z.optional(z.string().check(z.regex(HELD_BACK_PATTERN))),
+  speedSec: z.number().finite().min(0),
+  enteredCount: z.number().int().nullable(),
+  actualCount: z.number().int().nullable(),
+  durationMs: z.number().int().min(0),
+  score: z.number().finite().min(0).nullable(),
+  answers: z.array(answerRecordSchema).min(1).max(MAX_ANSWER_COUNT),
+  heldBack: z.string().regex(HELD_BACK_PATTERN).optional(),
 });
 
 type DrillRecord = z.infer<typeof drillRecordSchema>;

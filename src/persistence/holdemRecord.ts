@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { formatCardCodes, parseSuitedCardCodes } from '@/engine/cards/card';
 import { DECK_VARIANTS } from '@/engine/cards/deck';
@@ -9,24 +9,27 @@ import type { SavedEquity } from '@/engine/session/step';
 
 const EQUITY_SUM_TOLERANCE = 1e-6;
 
-const fractionSchema = z.number().check(z.gte(0), z.lte(1 + EQUITY_SUM_TOLERANCE));
+const fractionSchema = z
+  .number()
+  .min(0)
+  .max(1 + EQUITY_SUM_TOLERANCE);
 
 const seatRecordSchema = z.object({
-  cards: z.nullable(z.string().check(z.length(4))),
-  range: z.string().check(z.regex(/^([2-9TJQKA]{2}[so]?( |$)){0,169}$/)),
+  cards: z.string().length(4).nullable(),
+  range: z.string().regex(/^([2-9TJQKA]{2}[so]?( |$)){0,169}$/),
   win: fractionSchema,
   tie: fractionSchema,
 });
 
 export const holdemRecordSchema = z.object({
   variant: z.enum(DECK_VARIANTS),
-  seats: z.array(seatRecordSchema).check(z.minLength(MIN_SEATS), z.maxLength(MAX_SEATS)),
-  board: z.string().check(z.regex(/^(|(..){3,5})$/)),
+  seats: z.array(seatRecordSchema).min(MIN_SEATS).max(MAX_SEATS),
+  board: z.string().regex(/^(|(..){3,5})$/),
   dead: z.string(),
-  iterations: z.number().check(z.gte(1)),
+  iterations: z.number().finite().min(1),
   exact: z.boolean(),
   margin: fractionSchema,
-  note: z.string().check(z.maxLength(SESSION_LIMITS.handNoteLength)),
+  note: z.string().max(SESSION_LIMITS.handNoteLength),
 });
 
 type HoldemRecord = z.infer<typeof holdemRecordSchema>;

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { openDocument } from './document';
 import type { DocumentKey } from './keys';
@@ -15,7 +15,7 @@ export interface ListDocument<Item> {
 export async function openListDocument<Item extends { readonly id: string }>(
   storage: OrderedStorage,
   documentKey: DocumentKey,
-  itemSchema: z.ZodMiniType<Item>,
+  itemSchema: z.ZodType<Item>,
 ): Promise<ListDocument<Item>> {
   const document = await openDocument(storage, documentKey, z.array(z.unknown()));
   const itemsById = new Map<string, Item>();

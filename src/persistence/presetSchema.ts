@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { SURRENDER_RULES } from '@/engine/blackjack/rules';
 import { DECK_VARIANTS } from '@/engine/cards/deck';
@@ -26,32 +26,32 @@ function isNameLengthValid(name: string): boolean {
   return characterCount >= nameLength.min && characterCount <= nameLength.max;
 }
 
-export const presetSchema: z.ZodMiniType<RulePreset> = z
+export const presetSchema: z.ZodType<RulePreset> = z
   .object({
-    id: z.string().check(z.minLength(1), z.maxLength(100)),
-    name: z.string().check(z.refine(isNameLengthValid, NAME_MESSAGE)),
+    id: z.string().min(1).max(100),
+    name: z.string().refine(isNameLengthValid, NAME_MESSAGE),
     game: z.enum(GAMES),
     decks: z
+      .number({ message: DECKS_MESSAGE })
       .int(DECKS_MESSAGE)
-      .check(z.gte(decks.min, DECKS_MESSAGE), z.lte(decks.max, DECKS_MESSAGE)),
+      .min(decks.min, DECKS_MESSAGE)
+      .max(decks.max, DECKS_MESSAGE),
     h17: z.boolean(),
     das: z.boolean(),
     surrender: z.enum(SURRENDER_RULES),
-    bjPayout: z.literal(BLACKJACK_PAYOUTS),
+    bjPayout: z.number().refine((payout) => BLACKJACK_PAYOUTS.includes(payout)),
     penetration: z
-      .number(PENETRATION_MESSAGE)
-      .check(
-        z.gte(penetration.min, PENETRATION_MESSAGE),
-        z.lte(penetration.max, PENETRATION_MESSAGE),
-      ),
+      .number({ message: PENETRATION_MESSAGE })
+      .min(penetration.min, PENETRATION_MESSAGE)
+      .max(penetration.max, PENETRATION_MESSAGE),
     variant: z.enum(DECK_VARIANTS),
     system: z.literal('hilo'),
     builtIn: z.boolean(),
-    updatedAt: z.iso.datetime(),
+    updatedAt: z.string().datetime(),
   })
-  .check(z.refine((preset) => preset.game === 'blackjack' || preset.decks === 1));
+  .refine((preset) => preset.game === 'blackjack' || preset.decks === 1);
 
 /** Built-in presets ship in code and are never stored. */
-export const userPresetSchema: z.ZodMiniType<RulePreset> = presetSchema.check(
-  z.refine((preset) => !preset.builtIn && !RESERVED_IDS.includes(preset.id)),
+export const userPresetSchema: z.ZodType<RulePreset> = presetSchema.refine(
+  (preset) => !preset.builtIn && !RESERVED_IDS.includes(preset.id),
 );

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { HAND_CODES, isHandCode } from '@/engine/holdem/ranges/handCodes';
 
@@ -6,11 +6,9 @@ export const RANGE_LIMITS = { nameLength: 40, rangeCount: 200 } as const;
 
 export const rangeNameSchema = z
   .string()
-  .check(
-    z.trim(),
-    z.minLength(1, 'Give the range a name'),
-    z.maxLength(RANGE_LIMITS.nameLength, `At most ${RANGE_LIMITS.nameLength} characters`),
-  );
+  .trim()
+  .min(1, 'Give the range a name')
+  .max(RANGE_LIMITS.nameLength, `At most ${RANGE_LIMITS.nameLength} characters`);
 
 export interface NamedRange {
   readonly id: string;
@@ -19,10 +17,8 @@ export interface NamedRange {
   readonly hands: readonly string[];
 }
 
-export const namedRangeSchema: z.ZodMiniType<NamedRange> = z.object({
-  id: z.string().check(z.minLength(1), z.maxLength(100)),
+export const namedRangeSchema: z.ZodType<NamedRange> = z.object({
+  id: z.string().min(1).max(100),
   name: rangeNameSchema,
-  hands: z
-    .array(z.string().check(z.refine(isHandCode)))
-    .check(z.minLength(1), z.maxLength(HAND_CODES.length)),
+  hands: z.array(z.string().refine(isHandCode)).min(1).max(HAND_CODES.length),
 });

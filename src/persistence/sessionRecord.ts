@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { RECORD_ID_PATTERN } from '@/engine/random/recordId';
 import { SESSION_LIMITS, SESSION_TYPES, type Session } from '@/engine/session/session';
@@ -15,8 +15,8 @@ import { decodeStep, encodeStep } from './stepCodec';
 export const SESSION_FORMAT_VERSION = 1;
 
 const tableConfigSchema = z.object({
-  seed: z.int(),
-  spotCount: z.int().check(z.gte(1), z.lte(MAX_SPOT_COUNT)),
+  seed: z.number().int(),
+  spotCount: z.number().int().min(1).max(MAX_SPOT_COUNT),
   helpLevel: z.enum(HELP_LEVELS),
   pace: z.enum(DEALING_PACES),
 });
@@ -27,20 +27,18 @@ const sessionRecordSchema = z
     version: z.literal(SESSION_FORMAT_VERSION),
     type: z.enum(SESSION_TYPES),
     preset: presetSchema,
-    label: z.optional(z.string().check(z.maxLength(SESSION_LIMITS.labelLength))),
-    notes: z.optional(z.string().check(z.maxLength(SESSION_LIMITS.notesLength))),
-    startedAt: z.iso.datetime(),
-    endedAt: z.nullable(z.iso.datetime()),
-    exactCards: z.optional(z.boolean()),
-    countHidden: z.optional(z.boolean()),
-    table: z.optional(tableConfigSchema),
-    drill: z.optional(drillRecordSchema),
-    holdemHands: z.optional(
-      z.array(holdemRecordSchema).check(z.maxLength(SESSION_LIMITS.holdemHandCount)),
-    ),
+    label: z.string().max(SESSION_LIMITS.labelLength).optional(),
+    notes: z.string().max(SESSION_LIMITS.notesLength).optional(),
+    startedAt: z.string().datetime(),
+    endedAt: z.string().datetime().nullable(),
+    exactCards: z.boolean().optional(),
+    countHidden: z.boolean().optional(),
+    table: tableConfigSchema.optional(),
+    drill: drillRecordSchema.optional(),
+    holdemHands: z.array(holdemRecordSchema).max(SESSION_LIMITS.holdemHandCount).optional(),
     log: z.string(),
   })
-  .check(z.refine((record) => (record.type === 'drill') === (record.drill !== undefined)));
+  .refine((record) => (record.type === 'drill') === (record.drill !== undefined));
 
 export type SessionRecord = z.infer<typeof sessionRecordSchema>;
 

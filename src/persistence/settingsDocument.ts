@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { SIX_DECK_PRESET } from '@/engine/presets/preset';
 
@@ -11,7 +11,7 @@ export const DRILL_SPEED_RANGE = { min: 0.3, max: 3, step: 0.1 } as const;
 const settingsSchema = z.object({
   defaultPresetId: z.string(),
   haptics: z.boolean(),
-  drillSpeed: z.number().check(z.gte(DRILL_SPEED_RANGE.min), z.lte(DRILL_SPEED_RANGE.max)),
+  drillSpeed: z.number().min(DRILL_SPEED_RANGE.min).max(DRILL_SPEED_RANGE.max),
   showTrueCount: z.boolean(),
 });
 

@@ -96,7 +96,7 @@ function TableRuleFields({ form, onChange }: PresetFieldsProps): ReactNode {
         value={form.surrender}
         onChange={(surrender) => onChange({ surrender })}
       />
-      <ChoiceTiles<number>
+      <ChoiceTiles
         label="Blackjack payout"
         options={PAYOUT_OPTIONS}
         value={form.bjPayout}

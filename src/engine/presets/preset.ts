@@ -3,7 +3,7 @@ import type { BlackjackRules } from '../blackjack/rules';
 export const GAMES = ['blackjack', 'holdem'] as const;
 export type Game = (typeof GAMES)[number];
 
-export const BLACKJACK_PAYOUTS = [1.5, 1.2] as const;
+export const BLACKJACK_PAYOUTS: readonly number[] = [1.5, 1.2];
 
 export const PRESET_LIMITS = {
   nameLength: { min: 1, max: 40 },

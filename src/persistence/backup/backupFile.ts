@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { RulePreset } from '@/engine/presets/preset';
 
@@ -20,7 +20,7 @@ const backupSchema = z.object({
   settings: z.record(z.string(), z.unknown()),
   presets: z.array(z.unknown()),
   ranges: z.array(z.unknown()),
-  activeSessionId: z.catch(z.nullable(z.string()), null),
+  activeSessionId: z.string().nullable().catch(null),
   sessions: z.array(z.unknown()),
 });
 

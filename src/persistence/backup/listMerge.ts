@@ -1,4 +1,4 @@
-import type { ZodMiniType } from 'zod/mini';
+import type { ZodType } from 'zod/v3';
 
 /** How the entries of a file relate to the records on the device. */
 export interface ListMerge<Item> {
@@ -22,7 +22,7 @@ export function getContentKey(item: object): string {
 
 export function planListMerge<Item extends { readonly id: string }>(
   entries: readonly unknown[],
-  schema: ZodMiniType<Item>,
+  schema: ZodType<Item>,
   deviceItems: readonly Item[],
 ): ListMerge<Item> {
   const merge = createListMerge<Item>();

@@ -1,4 +1,4 @@
-import { $ZodError } from 'zod/v4/core';
+import { ZodError } from 'zod/v3';
 
 import { RECORD_ID_PATTERN } from '@/engine/random/recordId';
 import type { Session } from '@/engine/session/session';
@@ -27,7 +27,7 @@ export function serializeSessionFile(session: Session): string {
 
 /** Names the invalid field as the file does, if `error` is from the record's schema. */
 function classifyDecodeError(error: unknown, readableFields: object): FileProblem {
-  const [name, ...subpath] = error instanceof $ZodError ? error.issues[0].path : [];
+  const [name, ...subpath] = error instanceof ZodError ? error.issues[0].path : [];
   if (name === undefined) return { problem: 'impossibleSession' };
   const root =
     name in readableFields ? [name === 'preset' ? 'presetSnapshot' : name] : ['restore', name];

@@ -13,7 +13,16 @@ const sharedOptions = {
 
 function createBabelTransform(platform) {
   const caller = { name: 'metro', bundler: 'metro', platform };
-  return { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], caller }] };
+  return {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        presets: ['babel-preset-expo'],
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+        caller,
+      },
+    ],
+  };
 }
 
 function createScreenProject(platform) {

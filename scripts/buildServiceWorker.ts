@@ -1,6 +1,6 @@
 import { generateSW } from 'workbox-build';
 
-const MAX_FILE_BYTES = 8_000_000;
+const MAX_FILE_BYTES = 4_000_000;
 
 async function buildServiceWorker(): Promise<void> {
   const { count, warnings } = await generateSW({

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { StrategyChartScreen } from '@/components/chart/StrategyChartScreen';
+import { createDeferredScreen } from '@/components/shell/deferredScreen';
+
+const StrategyChartScreen = createDeferredScreen('StrategyChartScreen');
 
 export default function StrategyChartRoute(): ReactNode {
   const { source } = useLocalSearchParams<{ source?: string }>();

@@ -1,1 +1,3 @@
-export { LoggerScreen as default } from '@/components/logger/LoggerScreen';
+import { createDeferredScreen } from '@/components/shell/deferredScreen';
+
+export default createDeferredScreen('LoggerScreen');

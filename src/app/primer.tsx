@@ -1,1 +1,3 @@
-export { PrimerScreen as default } from '@/components/primer/PrimerScreen';
+import { createDeferredScreen } from '@/components/shell/deferredScreen';
+
+export default createDeferredScreen('PrimerScreen');

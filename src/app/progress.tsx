@@ -1,1 +1,3 @@
-export { ProgressScreen as default } from '@/components/progress/ProgressScreen';
+import { createDeferredScreen } from '@/components/shell/deferredScreen';
+
+export default createDeferredScreen('ProgressScreen');

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { RangePickerScreen } from '@/components/range/RangePickerScreen';
+import { createDeferredScreen } from '@/components/shell/deferredScreen';
+
+const RangePickerScreen = createDeferredScreen('RangePickerScreen');
 
 export default function RangePickerRoute(): ReactNode {
   const { seat = '1' } = useLocalSearchParams<{ seat?: string }>();

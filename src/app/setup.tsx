@@ -1,1 +1,3 @@
-export { SessionSetupScreen as default } from '@/components/practice/SessionSetupScreen';
+import { createDeferredScreen } from '@/components/shell/deferredScreen';
+
+export default createDeferredScreen('SessionSetupScreen');

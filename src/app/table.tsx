@@ -1,1 +1,3 @@
-export { TableScreen as default } from '@/components/table/TableScreen';
+import { createDeferredScreen } from '@/components/shell/deferredScreen';
+
+export default createDeferredScreen('TableScreen');

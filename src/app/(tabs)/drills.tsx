@@ -1,1 +1,3 @@
-export { DrillListScreen as default } from '@/components/drills/DrillListScreen';
+import { createDeferredScreen } from '@/components/shell/deferredScreen';
+
+export default createDeferredScreen('DrillListScreen');

@@ -1,1 +1,3 @@
-export { EquityScreen as default } from '@/components/equity/EquityScreen';
+import { createDeferredScreen } from '@/components/shell/deferredScreen';
+
+export default createDeferredScreen('EquityScreen');

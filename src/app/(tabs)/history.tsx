@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '@/components/history/HistoryScreen';
+import { createDeferredScreen } from '@/components/shell/deferredScreen';
+
+export default createDeferredScreen('HistoryScreen');

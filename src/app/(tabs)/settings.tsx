@@ -1,1 +1,3 @@
-export { PreferencesScreen as default } from '@/components/settings/PreferencesScreen';
+import { createDeferredScreen } from '@/components/shell/deferredScreen';
+
+export default createDeferredScreen('PreferencesScreen');

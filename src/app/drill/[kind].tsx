@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { DrillKindScreen } from '@/components/drills/DrillKindScreen';
+import { createDeferredScreen } from '@/components/shell/deferredScreen';
+
+const DrillKindScreen = createDeferredScreen('DrillKindScreen');
 
 export default function DrillRoute(): ReactNode {
   const { kind, cell } = useLocalSearchParams<{ kind: string; cell?: string }>();

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { PresetEditorScreen } from '@/components/presets/PresetEditorScreen';
+import { createDeferredScreen } from '@/components/shell/deferredScreen';
+
+const PresetEditorScreen = createDeferredScreen('PresetEditorScreen');
 
 export default function PresetEditorRoute(): ReactNode {
   const { id, copyOf } = useLocalSearchParams<{ id?: string; copyOf?: string }>();

@@ -1,1 +1,3 @@
-export { PresetListScreen as default } from '@/components/presets/PresetListScreen';
+import { createDeferredScreen } from '@/components/shell/deferredScreen';
+
+export default createDeferredScreen('PresetListScreen');

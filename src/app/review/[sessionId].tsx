@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ReviewScreen } from '@/components/review/ReviewScreen';
+import { createDeferredScreen } from '@/components/shell/deferredScreen';
+
+const ReviewScreen = createDeferredScreen('ReviewScreen');
 
 export default function ReviewRoute(): ReactNode {
   const { sessionId } = useLocalSearchParams<{ sessionId: string }>();

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { SummaryScreen } from '@/components/practice/SummaryScreen';
+import { createDeferredScreen } from '@/components/shell/deferredScreen';
+
+const SummaryScreen = createDeferredScreen('SummaryScreen');
 
 export default function SummaryRoute(): ReactNode {
   const { sessionId } = useLocalSearchParams<{ sessionId: string }>();

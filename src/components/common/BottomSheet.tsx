@@ -1,7 +1,9 @@
+// Importing Sheet through 'tamagui' would add it to the first screen's bundle.
+import { Sheet } from '@tamagui/sheet';
 import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Sheet, XStack, YStack } from 'tamagui';
+import { XStack, YStack } from 'tamagui';
 
 import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { MOTION, SPACE } from '@/theme/metrics';

@@ -1,18 +1,29 @@
 import { PortalHost } from '@rn-primitives/portal';
 import { Stack } from 'expo-router';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getCoveredProps } from '@/components/common/Overlay';
 import { useOverlays } from '@/hooks/useStores';
 
+import { loadScreenBundle } from './deferredScreen';
 import { DialogPresenter } from './DialogPresenter';
 import { StartupBoundary } from './StartupBoundary';
 import { ThemeRoot } from './ThemeRoot';
 import { TOAST_HOST_NAME, ToastPresenter } from './ToastPresenter';
 
+/** Long enough for the first screen to paint, and shorter than a user takes to react to it. */
+const PRELOAD_DELAY_MS = 150;
+
 function ScreenLayer({ children }: PropsWithChildren): ReactNode {
   const isCovered = useOverlays((state) => state.overlayIds.length > 0);
+
+  useEffect(() => {
+    // A failed preload is retried, and reported, by the screen that needs the bundle.
+    const timer = setTimeout(() => loadScreenBundle().catch(() => undefined), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     // A collapsable view would be recreated, with its screens, when its props change.
     <View collapsable={false} style={styles.fill} {...getCoveredProps(isCovered)}>

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { SessionNotesScreen } from '@/components/review/SessionNotesScreen';
+import { createDeferredScreen } from '@/components/shell/deferredScreen';
+
+const SessionNotesScreen = createDeferredScreen('SessionNotesScreen');
 
 export default function SessionNotesRoute(): ReactNode {
   const { sessionId } = useLocalSearchParams<{ sessionId: string }>();

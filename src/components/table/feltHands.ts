@@ -27,30 +27,33 @@ export interface FeltCard {
 export interface FeltHand {
   readonly name: string;
   readonly cards: readonly FeltCard[];
-  /** The total and outcome. Empty before the first card. */
+  /** The total and outcome. Empty before the second card. */
   readonly label: string;
   readonly color: ColorName;
   readonly hasTurn: boolean;
 }
 
+function formatDealerLabel(dealerCards: readonly Card[]): string {
+  if (isNatural(dealerCards, 1)) return OUTCOME_STYLES.blackjack.label;
+  if (dealerCards.length === 1 && dealerCards[0].rank === 'A') return 'Ace';
+  const { total } = getHandTotal(dealerCards);
+  return total > 21 ? `${total} ${OUTCOME_STYLES.bust.label}` : describeHandTotal(dealerCards);
+}
+
 export function getDealerFeltHand({ phase, dealerCards }: Round): FeltHand {
   const isHoleCardDown = phase !== 'initialDeal' && dealerCards.length === 1;
   const cards = isHoleCardDown ? [...dealerCards, null] : dealerCards;
-  const { total } = getHandTotal(dealerCards);
-  const hasNatural = isNatural(dealerCards, 1);
-  const totalLabel = total > 21 ? `${total} Bust` : describeHandTotal(dealerCards);
-  const upLabel = dealerCards[0]?.rank === 'A' ? 'Ace' : String(total || '');
   return {
     name: 'Dealer',
     cards: cards.map((card, index) => ({ key: `dealer-${index}`, card })),
-    label: hasNatural ? 'Blackjack' : dealerCards.length > 1 ? totalLabel : upLabel,
-    color: hasNatural ? 'goldBright' : 'text',
+    label: cards.length < 2 ? '' : formatDealerLabel(dealerCards),
+    color: isNatural(dealerCards, 1) ? OUTCOME_STYLES.blackjack.color : 'text',
     hasTurn: false,
   };
 }
 
 function formatHandLabel({ cards, lastAction }: PlayerHand, outcome: HandOutcome | null): string {
-  if (cards.length === 0) return '';
+  if (cards.length < 2) return '';
   if (outcome === 'blackjack' || outcome === 'surrender') return OUTCOME_STYLES[outcome].label;
   const label = outcome
     ? `${getHandTotal(cards).total} ${OUTCOME_STYLES[outcome].label}`

@@ -101,7 +101,7 @@ export function getTablePrompt(table: TableState, request: TableRequest | null):
     case 'shuffle':
       return isCutCardReached(table) ? 'Cut card reached' : 'Too few cards for another round';
     case 'countCheck':
-      return 'Count these cards, then give your count';
+      return 'What is the running count?';
     case 'earlySurrender':
       return 'Surrender before the dealer peeks?';
     case 'insurance':

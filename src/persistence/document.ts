@@ -30,30 +30,31 @@ export async function openDocument<Value>(
   documentKey: DocumentKey,
   schema: ZodType<Value>,
 ): Promise<OpenDocument<Value>> {
-  const values: Value[] = [];
-  const writableKeys: string[] = [];
-  let unreadableCount = 0;
+  // Every slot is read: a failed read of a missing key leaves an empty slot before a used one.
+  const keys = Array.from({ length: MAX_SLOT_COUNT }, (_, index) =>
+    getSlotKey(documentKey, index + 1),
+  );
+  const texts = await storage.readValues(keys);
+  const slotValues = texts.map((text) => parseSlot(text, schema));
+  const values = slotValues.filter((value) => value !== undefined);
+  const writableKeys = keys.filter((_, index) => slotValues[index] !== undefined);
 
-  async function saveValue(value: Value | null): Promise<boolean> {
-    const text = value === null ? null : JSON.stringify(value);
-    const results = await Promise.all(writableKeys.map((key) => storage.writeValue(key, text)));
-    return results.every(Boolean);
+  // The last used slot takes precedence, so it must hold the latest value.
+  const lastUsedIndex = texts.findLastIndex((text) => text !== null);
+  if (slotValues[lastUsedIndex] === undefined) {
+    if (lastUsedIndex === MAX_SLOT_COUNT - 1) {
+      throw new Error(`documentKey "${documentKey}" has no free slot among ${MAX_SLOT_COUNT}`);
+    }
+    writableKeys.push(keys[lastUsedIndex + 1]);
   }
 
-  for (let slotNumber = 1; slotNumber <= MAX_SLOT_COUNT; slotNumber++) {
-    const key = getSlotKey(documentKey, slotNumber);
-    const [text] = await storage.readValues([key]);
-    if (text === null) {
-      if (writableKeys.length === 0) writableKeys.push(key);
-      return { values, unreadableCount, saveValue };
-    }
-    const value = parseSlot(text, schema);
-    if (value === undefined) {
-      unreadableCount += 1;
-    } else {
-      values.push(value);
-      writableKeys.push(key);
-    }
-  }
-  throw new Error(`documentKey "${documentKey}" has no free slot among ${MAX_SLOT_COUNT}`);
+  return {
+    values,
+    unreadableCount: texts.filter((text) => text !== null).length - values.length,
+    async saveValue(value) {
+      const text = value === null ? null : JSON.stringify(value);
+      const results = await Promise.all(writableKeys.map((key) => storage.writeValue(key, text)));
+      return results.every(Boolean);
+    },
+  };
 }

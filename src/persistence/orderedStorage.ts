@@ -39,8 +39,10 @@ export function createOrderedStorage(
     } catch {
       return false;
     }
+    const unstoredWrite = unstoredWrites.get(key);
+    const isSuperseded = unstoredWrite === failedWrites.get(key);
+    if (unstoredWrite === write || isSuperseded) unstoredWrites.delete(key);
     failedWrites.delete(key);
-    if (unstoredWrites.get(key) === write) unstoredWrites.delete(key);
     return true;
   }
 

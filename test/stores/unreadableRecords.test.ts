@@ -41,6 +41,29 @@ test('presets from before and during a transient read failure are all kept', asy
   expect(presets.slice(2).map(({ id }) => id)).toEqual(['mine', 'later']);
 });
 
+test('a preset saved after a failed read of a missing key survives a restart', async () => {
+  const storage = createMemoryStorage();
+  storage.rejectedKeys.add('presets');
+  (await openTestStores(storage)).presets.getState().savePresets([USER_PRESET]);
+  await waitForWrites();
+  storage.rejectedKeys.clear();
+  expect((await openTestStores(storage)).presets.getState().presets).toContainEqual(USER_PRESET);
+});
+
+test('an edit made while the last slot could not be read survives a restart', async () => {
+  const text = JSON.stringify([USER_PRESET]);
+  const storage = createMemoryStorage([
+    ['presets', text],
+    ['presets/2', text],
+  ]);
+  const editedPreset = { ...USER_PRESET, decks: 2 };
+  storage.rejectedKeys.add('presets/2');
+  (await openTestStores(storage)).presets.getState().savePresets([editedPreset]);
+  await waitForWrites();
+  storage.rejectedKeys.clear();
+  expect((await openTestStores(storage)).presets.getState().presets).toContainEqual(editedPreset);
+});
+
 test('one invalid setting costs only itself', async () => {
   const stores = await openTestStores(
     createMemoryStorage([['settings', '{"haptics":false,"drillSpeed":"fast"}']]),

@@ -2,9 +2,9 @@ import type { KeyValueStorage } from '@/services/storage';
 
 import { isAppKey } from './keys';
 
-/** Includes unreadable records. Resolves to false if a key could not be removed. */
-export async function removeAppKeys(storage: KeyValueStorage): Promise<boolean> {
+/** Includes unreadable records. Rejects if a key could not be removed. */
+export async function removeAppKeys(storage: KeyValueStorage): Promise<void> {
   const keys = (await storage.getAllKeys()).filter(isAppKey);
-  const results = await Promise.allSettled(keys.map((key) => storage.removeItem(key)));
-  return results.every(({ status }) => status === 'fulfilled');
+  // iOS rewrites its index of all keys on every call, so one call per key would be quadratic.
+  await storage.multiRemove(keys);
 }

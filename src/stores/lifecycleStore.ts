@@ -47,9 +47,13 @@ export function createLifecycleStore(services: Services): StoreApi<LifecycleStat
     }
 
     async function removeAllData(): Promise<boolean> {
-      const areKeysRemoved = await removeAppKeys(services.storage);
-      services.files.clearSharedFiles();
-      return areKeysRemoved;
+      try {
+        await removeAppKeys(services.storage);
+        services.files.clearSharedFiles();
+        return true;
+      } catch {
+        return false;
+      }
     }
 
     return {
@@ -74,7 +78,7 @@ export function createLifecycleStore(services: Services): StoreApi<LifecycleStat
       async resetAllData() {
         if (get().phase.name !== 'ready') return;
         await closeStores('resetting');
-        const isComplete = await removeAllData().catch(() => false);
+        const isComplete = await removeAllData();
         if (get().phase.name !== 'resetting') return;
         const toasts = (await reopenStores())?.toasts.getState();
         if (isComplete) toasts?.showToast('All data was removed');

@@ -39,6 +39,7 @@ export function createMemoryStorage(
     setItem: async (key, value) => writeValue(key, value),
     removeItem: async (key) => writeValue(key, null),
     multiGet: async (keys) => keys.map((key) => [key, readValue(key)]),
+    multiRemove: async (keys) => keys.forEach((key) => writeValue(key, null)),
     getAllKeys: async () => [...entries.keys()],
   };
   return storage;

@@ -24,9 +24,7 @@ function StepButtons({ transfer, step }: TransferStepProps): ReactNode {
       return step.backup.files.map((file, fileIndex, { length: fileCount }) => (
         <Button
           key={file.name}
-          label={
-            fileCount === 1 ? 'Save another copy' : `Save file ${fileIndex + 1} of ${fileCount}`
-          }
+          label={fileCount === 1 ? 'Save backup' : `Save file ${fileIndex + 1} of ${fileCount}`}
           glyph="share"
           onPress={() => shareFile(file)}
         />

@@ -16,6 +16,7 @@ import { TransferReport } from './TransferReport';
 import {
   describeFileProblem,
   formatFileSize,
+  listConflictNotes,
   listPlanNotes,
   type ProblemText,
 } from './transferText';
@@ -66,7 +67,10 @@ function BackupView({ backup }: { readonly backup: Backup }): ReactNode {
       }
       counts={counts}
       unreadableCount={unreadableCount}
-      notes={['Keep a copy off this device. To restore it, choose Import data.']}
+      // The share sheet does not report a cancellation, so this never says that a copy was saved.
+      notes={[
+        'Your data is safe only once this file is saved off this device. To restore it, choose Import data.',
+      ]}
     />
   );
 }
@@ -108,6 +112,7 @@ function OutcomeView({
       color="positive"
       title="Import finished"
       message="These were added to this device."
+      notes={listConflictNotes(plan)}
     />
   ) : (
     <TransferReport

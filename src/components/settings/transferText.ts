@@ -1,6 +1,8 @@
-import { formatQuantity } from '@/engine/text/numbers';
+import { formatInteger, formatQuantity } from '@/engine/text/numbers';
 import { BYTES_PER_MB, MAX_IMPORT_BYTES, type FileProblem } from '@/persistence/backup/fileFormat';
 import type { ImportPlan } from '@/persistence/backup/importPlan';
+
+const MAX_CONFLICT_NAME_COUNT = 5;
 
 export interface ProblemText {
   readonly title: string;
@@ -64,9 +66,21 @@ export function describeFileProblem(cause: FileProblem): ProblemText {
   }
 }
 
+/** Names the records, so that the user can find them before parting with the other device. */
+export function listConflictNotes({ conflictNames }: Pick<ImportPlan, 'conflictNames'>): string[] {
+  if (conflictNames.length === 0) return [];
+  const subject = formatQuantity(conflictNames.length, 'record is', 'records are');
+  const names = conflictNames.slice(0, MAX_CONFLICT_NAME_COUNT).join('; ');
+  const omittedCount = conflictNames.length - MAX_CONFLICT_NAME_COUNT;
+  const suffix = omittedCount > 0 ? ` and ${formatInteger(omittedCount)} more` : '';
+  return [
+    `${subject} here in a different version, which is kept: ${names}${suffix}. To take the file’s version, delete yours and import again.`,
+  ];
+}
+
 /** What the figures of a preview do not show. */
 export function listPlanNotes(plan: ImportPlan, hasActiveSession: boolean): string[] {
-  const { unfinished, duplicateCount, conflictCount } = plan;
+  const { unfinished, duplicateCount } = plan;
   const notes: string[] = [];
   if (unfinished) {
     notes.push(
@@ -78,9 +92,5 @@ export function listPlanNotes(plan: ImportPlan, hasActiveSession: boolean): stri
   if (duplicateCount > 0) {
     notes.push(`${formatQuantity(duplicateCount, 'record is', 'records are')} here already.`);
   }
-  if (conflictCount > 0) {
-    const subject = formatQuantity(conflictCount, 'record is', 'records are');
-    notes.push(`${subject} here in a different version, which is kept.`);
-  }
-  return notes;
+  return [...notes, ...listConflictNotes(plan)];
 }

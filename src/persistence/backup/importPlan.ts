@@ -79,7 +79,7 @@ export async function planImport(
     ranges: ranges.added,
     settings: pickNewSettings({ ...validFields, defaultPresetId }, device.settings, data),
     duplicateCount: sessions.duplicateCount + presets.duplicateCount + ranges.duplicateCount,
-    conflictCount: sessions.conflictCount + presets.conflictCount + ranges.conflictCount,
+    conflictNames: [...sessions.conflictNames, ...presets.conflictNames, ...ranges.conflictNames],
     unreadableCount:
       sessions.unreadableCount +
       presets.unreadableCount +

@@ -5,13 +5,13 @@ export interface ListMerge<Item> {
   readonly added: Item[];
   /** The device has the same content. */
   duplicateCount: number;
-  /** The id belongs to another record on the device, or to an earlier entry. That one is kept. */
-  conflictCount: number;
+  /** The entries left out because their id belongs to another record or to an earlier entry. */
+  readonly conflictNames: string[];
   unreadableCount: number;
 }
 
 export function createListMerge<Item>(): ListMerge<Item> {
-  return { added: [], duplicateCount: 0, conflictCount: 0, unreadableCount: 0 };
+  return { added: [], duplicateCount: 0, conflictNames: [], unreadableCount: 0 };
 }
 
 /** Equal for two flat records that differ only in id, edit time or key order. */
@@ -20,7 +20,7 @@ export function getContentKey(item: object): string {
   return JSON.stringify(item, fieldNames.sort());
 }
 
-export function planListMerge<Item extends { readonly id: string }>(
+export function planListMerge<Item extends { readonly id: string; readonly name: string }>(
   entries: readonly unknown[],
   schema: ZodType<Item>,
   deviceItems: readonly Item[],
@@ -35,7 +35,7 @@ export function planListMerge<Item extends { readonly id: string }>(
     } else if (deviceContentKeys.has(getContentKey(item))) {
       merge.duplicateCount += 1;
     } else if (knownIds.has(item.id)) {
-      merge.conflictCount += 1;
+      merge.conflictNames.push(item.name);
     } else {
       merge.added.push(item);
       knownIds.add(item.id);

@@ -1,6 +1,8 @@
 import { deriveRecordId } from '@/engine/random/recordId';
+import type { Session } from '@/engine/session/session';
 import type { LoadedSession } from '@/engine/session/sessionState';
-import { summarizeSession, type SessionSummary } from '@/engine/session/summary';
+import { getSessionTitle, summarizeSession, type SessionSummary } from '@/engine/session/summary';
+import { formatDateTime } from '@/engine/text/time';
 import { processInBatches } from '@/services/batchRunner';
 import type { Clock } from '@/services/clock';
 import type { TaskOptions } from '@/services/taskRunner';
@@ -23,6 +25,15 @@ export interface PlannedSession {
 export interface SessionMerge extends ListMerge<PlannedSession> {
   /** The file's active session, if it is among `added`. */
   readonly unfinished: LoadedSession | null;
+}
+
+/** Ignores `endedAt`, which a session imported unfinished acquires on this device. */
+function hasSameContent(stored: Session, imported: Session): boolean {
+  return serializeSession(stored) === serializeSession({ ...imported, endedAt: stored.endedAt });
+}
+
+function formatSessionName(session: Session): string {
+  return `${getSessionTitle(session)} (${formatDateTime(session.startedAt)})`;
 }
 
 /** `added` is newest first, so that a store that fills up receives the most recent sessions. */
@@ -49,11 +60,10 @@ export async function planSessionMerge(
       const relocated = { ...session, id: deriveRecordId(session.id) };
       await planSession({ session: relocated, state }, isActiveInFile);
     } else if (stored !== 'missing') {
-      const isEqual = serializeSession(stored.session) === serializeSession(session);
-      if (isEqual) merge.duplicateCount += 1;
-      else merge.conflictCount += 1;
+      if (hasSameContent(stored.session, session)) merge.duplicateCount += 1;
+      else merge.conflictNames.push(formatSessionName(session));
     } else if (addedIds.has(session.id)) {
-      merge.conflictCount += 1;
+      merge.conflictNames.push(formatSessionName(session));
     } else {
       addedIds.add(session.id);
       merge.added.push({

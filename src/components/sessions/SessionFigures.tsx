@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 
 import { Figure, FigureStrip } from '@/components/common/FigureStrip';
 import type { SessionSummary } from '@/engine/session/summary';
-import { formatAccuracy, formatEvMagnitude, formatInteger } from '@/engine/text/numbers';
+import { formatAccuracy, formatInteger } from '@/engine/text/numbers';
+
+import { formatErrorEv } from './errorEvText';
 
 export function SessionFigures({ summary }: { readonly summary: SessionSummary }): ReactNode {
   return (
@@ -14,7 +16,7 @@ export function SessionFigures({ summary }: { readonly summary: SessionSummary }
           <Figure label="Accuracy" value={formatAccuracy(summary.accuracy)} />
           <Figure
             label="Error EV"
-            value={formatEvMagnitude(summary.errorEv)}
+            value={formatErrorEv(summary)}
             color={summary.errorEv > 0 ? 'negative' : 'text'}
           />
         </>

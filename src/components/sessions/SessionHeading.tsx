@@ -5,10 +5,13 @@ import { CaptionText, TitleText } from '@/components/common/Typography';
 import type { SessionSummary } from '@/engine/session/summary';
 import { formatDateTime } from '@/engine/text/time';
 
+/** A longer title is set smaller, so that it leaves the figures on screen. */
+const LONG_TITLE_LENGTH = 24;
+
 export function SessionHeading({ summary }: { readonly summary: SessionSummary }): ReactNode {
   return (
     <YStack>
-      <TitleText size="xxl" color="$goldBright">
+      <TitleText size={summary.title.length > LONG_TITLE_LENGTH ? 'lg' : 'xxl'} color="$goldBright">
         {summary.title}
       </TitleText>
       <CaptionText>

@@ -6,8 +6,10 @@ import { Tag } from '@/components/common/Tag';
 import { CaptionText, StrongText } from '@/components/common/Typography';
 import type { SessionType } from '@/engine/session/session';
 import type { SessionSummary } from '@/engine/session/summary';
-import { formatAccuracy, formatEvMagnitude, formatQuantity } from '@/engine/text/numbers';
+import { formatAccuracy, formatQuantity } from '@/engine/text/numbers';
 import { formatDateTime } from '@/engine/text/time';
+
+import { formatErrorEv } from './errorEvText';
 
 const TYPE_GLYPHS: Readonly<Record<SessionType, GlyphName>> = {
   count: 'layers',
@@ -42,7 +44,7 @@ function RowFigures({ summary, isInProgress }: SessionRowContentProps): ReactNod
         <>
           {' · Error\u00A0EV\u00A0'}
           <StrongText size="sm" color={errorEv > 0 ? '$negative' : '$text'}>
-            {formatEvMagnitude(errorEv)}
+            {formatErrorEv(summary)}
           </StrongText>
         </>
       )}

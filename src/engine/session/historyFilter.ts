@@ -29,14 +29,14 @@ export function matchesFilter(summary: SessionSummary, filter: HistoryFilter): b
   );
 }
 
-/** Returns `presets`, then each deleted preset under its name in the first summary that uses it. */
+/** Returns `presets`, then each other preset under its name in the first summary that uses it. */
 export function listFilterPresets(
   presets: readonly RulePreset[],
   summaries: readonly SessionSummary[],
 ): FilterPreset[] {
   const presetsById = new Map(presets.map(({ id, name }) => [id, { id, name, isDeleted: false }]));
-  for (const { presetId: id, presetName: name } of summaries) {
-    if (!presetsById.has(id)) presetsById.set(id, { id, name, isDeleted: true });
+  for (const { presetId: id, presetName: name, isPresetBuiltIn } of summaries) {
+    if (!presetsById.has(id)) presetsById.set(id, { id, name, isDeleted: !isPresetBuiltIn });
   }
   return [...presetsById.values()];
 }

@@ -23,6 +23,7 @@ export interface SessionSummary {
   readonly game: Game;
   readonly presetId: string;
   readonly presetName: string;
+  readonly isPresetBuiltIn: boolean;
   readonly title: string;
   readonly startedAt: string;
   readonly cardCount: number;
@@ -84,6 +85,7 @@ export function summarizeSession(loaded: LoadedSession): SessionSummary {
     game: session.presetSnapshot.game,
     presetId: session.presetSnapshot.id,
     presetName: session.presetSnapshot.name,
+    isPresetBuiltIn: session.presetSnapshot.builtIn,
     title: getSessionTitle(session),
     startedAt: session.startedAt,
     cardCount: state.cardCount,

@@ -1,3 +1,4 @@
+import { createShoePreset } from '@/engine/drills/drillSession';
 import { SIX_DECK_PRESET, STANDARD_HOLDEM_PRESET } from '@/engine/presets/preset';
 import {
   EMPTY_FILTER,
@@ -8,7 +9,7 @@ import {
 
 import { createDrillRun, summarizeHistory } from '../../support/historyBuilders';
 
-const customPreset = { ...SIX_DECK_PRESET, id: 'custom', name: 'New name' };
+const customPreset = { ...SIX_DECK_PRESET, id: 'custom', name: 'New name', builtIn: false };
 const summaries = summarizeHistory([
   { label: 'renamed', presetSnapshot: customPreset },
   { label: 'original', presetSnapshot: { ...customPreset, name: 'Old name' } },
@@ -34,4 +35,9 @@ test('a deleted preset is listed once, under its latest name', () => {
   expect(presets.filter(({ isDeleted }) => isDeleted)).toEqual([
     { id: 'custom', name: 'New name', isDeleted: true },
   ]);
+});
+
+test("a drill's own shoe is not listed as a deleted preset", () => {
+  const drillSummaries = summarizeHistory([{ presetSnapshot: createShoePreset(2, false) }]);
+  expect(listFilterPresets([], drillSummaries)).toMatchObject([{ isDeleted: false }]);
 });

@@ -7,6 +7,7 @@ import { createSession, finishSession, type Session } from '@/engine/session/ses
 import { createSampleDrill } from './samples/sampleDrills';
 import { createSampleHoldemSteps } from './samples/sampleHoldem';
 import { playSampleShoe } from './samples/sampleShoe';
+import { createSampleTable } from './samples/sampleTable';
 
 const SAMPLE_SEED = 1;
 const MINUTE_MS = 60_000;
@@ -19,6 +20,7 @@ const MAX_DISTINCT_SESSION_COUNT = 120;
 /** In each cycle, the even indexes are shoes, the last is Hold'em and the rest are the drills. */
 const CYCLE_LENGTH = 2 * (DRILL_KINDS.length + 1);
 
+const SHOES_PER_TABLE_SESSION = 4;
 const SHOE_LABELS = ['Evening shoe', '', 'Soft hands', '', 'On the train', ''];
 
 /** Only sessions refer to this preset, as they do after a preset is deleted. */
@@ -57,6 +59,7 @@ export function createFullShoeSession(
 function createDistinctSession(index: number, skill: number, random: RandomSource): Session {
   const pairIndex = Math.floor((index % CYCLE_LENGTH) / 2);
   if (index % 2 === 0) {
+    if (pairIndex % SHOES_PER_TABLE_SESSION === 1) return createSampleTable(skill, random);
     const preset = pairIndex === 6 ? DELETED_SAMPLE_PRESET : SIX_DECK_PRESET;
     const label = SHOE_LABELS[(index / 2) % SHOE_LABELS.length];
     return createFullShoeSession(0, random, { preset, label, skill });
@@ -79,7 +82,8 @@ function moveSession(session: Session, startMs: number, random: RandomSource): S
 
 /**
  * Finished sessions before `epochMs`, newest first, two a day, of a player who improves. Half are
- * full shoes. Any 16 in a row of the first 120 include every drill, Hold'em and a deleted preset.
+ * full shoes. Any 16 in a row of the first 120 include the practice table, every drill, Hold'em and
+ * a deleted preset.
  */
 export function createSampleSessions(sessionCount: number, epochMs: number): Session[] {
   const random = createSeededRandom(SAMPLE_SEED);

@@ -25,12 +25,13 @@ test('the samples include every drill', () => {
   expect(sessions.flatMap(({ drill }) => drill?.kind ?? [])).toEqual(DRILL_KINDS);
 });
 
-test.each([{ type: 'equity' }, { presetSnapshot: DELETED_SAMPLE_PRESET }])(
-  'the samples include a session with %p',
-  (fields) => {
-    expect(sessions).toContainEqual(expect.objectContaining(fields));
-  },
-);
+test.each([
+  { type: 'equity' },
+  { table: expect.objectContaining({ helpLevel: 'coached' }) },
+  { presetSnapshot: DELETED_SAMPLE_PRESET },
+])('the samples include a session with %p', (fields) => {
+  expect(sessions).toContainEqual(expect.objectContaining(fields));
+});
 
 test('the newer half is more accurate than the older half', () => {
   const [newer, older] = [sessions.slice(0, 8), sessions.slice(8)].map((half) =>

@@ -31,7 +31,7 @@ function createScreenProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
-    resolver: 'react-native-worklets/jest/resolver',
+    resolver: '<rootDir>/test/support/jestResolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     transform: createBabelTransform(platform),
     transformIgnorePatterns: [

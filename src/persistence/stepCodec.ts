@@ -33,6 +33,8 @@ const GRADED_PATTERN = /^(\w+)v([2-9TJQKA][shdc]?)(?:\*([2-4]))?(!)?(\?)?(~)?:(.
 const DECISION_PATTERN = /^([A-Z])(?:([A-Z])(?:([a-z])|(-?\d{1,2}(?:\.\d+)?(?:e-\d)?)))?$/;
 const COUNT_CHECK_PATTERN = /^=(-?\d{1,4})$/;
 
+type Grade = Pick<DecisionStep, 'action' | 'correctAction' | 'evLoss' | 'estimateReason'>;
+
 function encodeCard({ card, recipient }: CardStep): string {
   return RECIPIENT_CODES[recipient] + formatCardCode(card);
 }
@@ -97,28 +99,48 @@ function findCodeName<Name extends string>(codes: Record<Name, string>, code: st
   return name;
 }
 
-function decodeGradedStep(token: string): DecisionStep | InsuranceStep {
-  const [, playerCodes, upCode, splitHandCount, closedFlag, hintFlag, deletedFlag, outcome] =
-    matchToken(token, GRADED_PATTERN);
-  const situation: Situation = {
-    playerCards: parseCardCodes(playerCodes),
-    dealerUp: parseCardCodes(upCode)[0],
-    splitHandCount: Number(splitHandCount ?? 1),
-    isSurrenderClosed: Boolean(closedFlag),
-  };
-  const fields = { situation, isHinted: Boolean(hintFlag), isDeleted: Boolean(deletedFlag) };
-  if (outcome === 'I' || outcome === 'N') {
-    return { kind: 'insurance', ...fields, isTaken: outcome === 'I' };
-  }
-
+function decodeGrade(outcome: string): Grade {
   const [, actionCode, correctCode, reasonCode, evLoss] = matchToken(outcome, DECISION_PATTERN);
   return {
-    kind: 'decision',
-    ...fields,
     action: findCodeName(CHOICE_CODES, actionCode),
     correctAction: findCodeName(CHOICE_CODES, correctCode ?? actionCode),
     evLoss: reasonCode ? null : Number(evLoss ?? 0),
     estimateReason: reasonCode ? findCodeName(REASON_CODES, reasonCode) : null,
+  };
+}
+
+// Most decisions follow the chart, so decoding their outcome is one lookup.
+const CORRECT_GRADES = new Map(
+  Object.values(CHOICE_CODES).map((code) => [code, decodeGrade(code)]),
+);
+
+function decodeGradedStep(token: string): DecisionStep | InsuranceStep {
+  const [, playerCodes, upCode, splitHandCount, closedFlag, hintFlag, deletedFlag, outcome] =
+    matchToken(token, GRADED_PATTERN);
+  const upCardStep = CARD_STEPS_BY_TOKEN.get(upCode);
+  if (!upCardStep) throw new SyntaxError(`upCode "${upCode}" is not a card code`);
+  const situation: Situation = {
+    playerCards: parseCardCodes(playerCodes),
+    dealerUp: upCardStep.card,
+    splitHandCount: Number(splitHandCount ?? 1),
+    isSurrenderClosed: closedFlag !== undefined,
+  };
+  const isHinted = hintFlag !== undefined;
+  const isDeleted = deletedFlag !== undefined;
+  if (outcome === 'I' || outcome === 'N') {
+    return { kind: 'insurance', situation, isHinted, isDeleted, isTaken: outcome === 'I' };
+  }
+  const { action, correctAction, evLoss, estimateReason } =
+    CORRECT_GRADES.get(outcome) ?? decodeGrade(outcome);
+  return {
+    kind: 'decision',
+    situation,
+    isHinted,
+    isDeleted,
+    action,
+    correctAction,
+    evLoss,
+    estimateReason,
   };
 }
 

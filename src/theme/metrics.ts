@@ -17,4 +17,4 @@ export const LINE_HEIGHT = { xs: 16, sm: 20, md: 22, lg: 24, xl: 28, xxl: 36, xx
 /** The largest system text scale that the layouts support. */
 export const MAX_FONT_SCALE = 1.5;
 
-export const MOTION = { pressScale: 0.96, pressMs: 150, sheetMs: 220 } as const;
+export const MOTION = { pressScale: 0.96, pressOpacity: 0.7, pressMs: 150, sheetMs: 220 } as const;

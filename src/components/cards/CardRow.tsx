@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { XStack, YStack, type XStackProps } from 'tamagui';
+import { StyleSheet, View } from 'react-native';
+import { XStack, type XStackProps } from 'tamagui';
 
 import { getSignColor } from '@/components/common/FigureStrip';
-import { FigureText } from '@/components/common/Typography';
+import { PlainFigureText } from '@/components/common/PlainFigureText';
 import type { Card } from '@/engine/cards/card';
 import { getHiLoTag } from '@/engine/counting/counts';
 import { formatSigned } from '@/engine/text/numbers';
+import { palette } from '@/theme/palette';
 
 import { CardGraphic } from './CardGraphic';
 
@@ -18,14 +20,12 @@ interface TaggedCardProps {
 export function TaggedCard({ card, width }: TaggedCardProps): ReactNode {
   const tag = getHiLoTag(card);
   return (
-    <YStack gap={2}>
+    <View>
       <CardGraphic card={card} width={width} />
-      <YStack borderRadius={4} alignItems="center" backgroundColor={`$${getSignColor(tag)}`}>
-        <FigureText size="xs" color="$onGold">
-          {formatSigned(tag)}
-        </FigureText>
-      </YStack>
-    </YStack>
+      <View style={[styles.tag, { backgroundColor: palette[getSignColor(tag)] }]}>
+        <PlainFigureText size="xs" color="onGold" value={formatSigned(tag)} />
+      </View>
+    </View>
   );
 }
 
@@ -53,3 +53,5 @@ export function CardRow({
     </XStack>
   );
 }
+
+const styles = StyleSheet.create({ tag: { marginTop: 2, alignItems: 'center', borderRadius: 4 } });

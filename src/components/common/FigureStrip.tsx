@@ -6,8 +6,9 @@ import { LINE_HEIGHT, SPACE } from '@/theme/metrics';
 import type { ColorName } from '@/theme/palette';
 
 import { Glyph } from './Glyph';
+import { PlainFigureText } from './PlainFigureText';
 import { Touchable } from './Touchable';
-import { FigureText, LabelText } from './Typography';
+import { LabelText } from './Typography';
 
 /** A row of `Figure`s. */
 export const FigureStrip = styled(XStack, {
@@ -51,9 +52,7 @@ export function Figure({
           <Glyph name={onPress ? 'eye' : 'eye-off'} color={onPress ? 'gold' : 'muted'} />
         </View>
       ) : (
-        <FigureText size="xl" color={`$${color}`}>
-          {value}
-        </FigureText>
+        <PlainFigureText size="xl" color={color} value={value} />
       )}
     </>
   );

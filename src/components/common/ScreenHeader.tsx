@@ -33,7 +33,7 @@ export function ScreenHeader({
     >
       {!isTab && <GlyphButton glyph="chevron-left" label="Back" onPress={onBack} />}
       <YStack flex={1} paddingLeft={isTab ? 0 : '$xs'}>
-        <TitleText size={isTab ? 'xxl' : subtitle ? 'lg' : 'xl'} numberOfLines={1}>
+        <TitleText size={isTab ? 'xxl' : subtitle ? 'lg' : 'xl'} numberOfLines={2}>
           {title}
         </TitleText>
         {subtitle !== undefined && (

@@ -1,25 +1,13 @@
-import { useState, type ReactNode } from 'react';
-import {
-  Animated,
-  Platform,
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
-import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { useTapFeedback } from '@/hooks/useTapFeedback';
-import { MOTION } from '@/theme/metrics';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-const PRESSED_OPACITY = 0.7;
+import { PressMotion, type PressMotionProps } from './PressMotion';
 
 export const DISABLED_STYLE = { opacity: 0.35 } as const;
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
-  readonly style?: StyleProp<ViewStyle>;
-  readonly children?: ReactNode;
+export interface TouchableProps extends Omit<PressMotionProps, 'onPress'> {
   onPress(): void;
 }
 
@@ -31,13 +19,6 @@ export function Touchable({
   ...props
 }: TouchableProps): ReactNode {
   const playTapFeedback = useTapFeedback();
-  const isMotionReduced = useIsMotionReduced();
-  const [pressValue] = useState(() => new Animated.Value(1));
-
-  function animatePress(toValue: number): void {
-    const useNativeDriver = Platform.OS !== 'web';
-    Animated.timing(pressValue, { toValue, duration: MOTION.pressMs, useNativeDriver }).start();
-  }
 
   function handlePress(): void {
     onPress();
@@ -52,18 +33,12 @@ export function Touchable({
   }
 
   return (
-    <AnimatedPressable
+    <PressMotion
       {...props}
       {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown: handleKeyDown })}
       role={role}
       onPress={handlePress}
-      onPressIn={() => animatePress(isMotionReduced ? PRESSED_OPACITY : MOTION.pressScale)}
-      onPressOut={() => animatePress(1)}
-      style={[
-        style,
-        isMotionReduced ? { opacity: pressValue } : { transform: [{ scale: pressValue }] },
-        props.disabled && DISABLED_STYLE,
-      ]}
+      style={[style, props.disabled && DISABLED_STYLE]}
     />
   );
 }

@@ -45,7 +45,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               >
                 <Glyph name={glyph} color={color} />
               </View>
-              <StrongText size="xs" color={`$${color}`} numberOfLines={1}>
+              <StrongText size="xs" color={`$${color}`}>
                 {label}
               </StrongText>
             </Touchable>
@@ -67,5 +67,6 @@ export function TabLayout(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tab: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  // Tabs are equal until large text makes a label wider than its icon.
+  tab: { flexGrow: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });

@@ -42,10 +42,14 @@ export async function logHand(page: Page, ranks: string, action?: string) {
   if (action) await pressButtons(page, action);
 }
 
-/** Writes `entries` to the browser's storage while the app is closed, then opens `path`. */
-export async function openWithStorage(page: Page, entries: Record<string, string>, path = '/') {
+/** Writes `entries` to the browser's storage while the app is closed. */
+export async function writeStorage(page: Page, entries: Record<string, string>) {
   await page.goto('/icon-192.png');
   await page.evaluate((values) => Object.assign(localStorage, values), entries);
+}
+
+export async function openWithStorage(page: Page, entries: Record<string, string>, path = '/') {
+  await writeStorage(page, entries);
   await page.goto(path);
 }
 

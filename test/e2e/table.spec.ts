@@ -33,6 +33,7 @@ const LOW_HAND_SEED = 24;
 /** Each of three spots gets a pair that resplits to four hands. */
 const TWELVE_HAND_SEED = 55366;
 const MISTAKE_COUNT = 3;
+const WHOLE_SHOE_TIMEOUT_MS = 600_000;
 
 function createGameAtCountCheck() {
   const game = createGame({ helpLevel: 'coached' });
@@ -61,7 +62,9 @@ async function expectSameTableAfterReload(page: Page) {
 test('a whole shoe is played and counted from the screen, and Review lists its mistakes', async ({
   page,
 }) => {
-  test.slow();
+  test.setTimeout(WHOLE_SHOE_TIMEOUT_MS);
+  // Software rendering of the card animations dominates the CPU time; other tests cover them.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await openTable(page, createGame({ seed: 2, spotCount: 3, helpLevel: 'coached' }));
   const discards: string[] = [];
   const mistakes: RegExp[] = [];

@@ -6,6 +6,7 @@ import { isDealingDiscards, type TableState } from '@/engine/table/tableState';
 
 import { createMemoryStorage } from '../standIns/memoryStorage';
 import {
+  answerRequest,
   buildStorageEntries,
   createGame,
   playUntil,
@@ -69,6 +70,42 @@ test('a double tap on Hit takes one card', async () => {
   await pressControls('Deal');
   await pressButtons('Hit', 'Hit');
   expect(screen.getByLabelText(/^Spot 1: .* 11\. Your turn$/)).toBeOnTheScreen();
+});
+
+test('the second press of a double press that hurries the dealer does not deal again', async () => {
+  await renderTable(answerRequest(createGame({ seed: SEED, pace: 'slow' })));
+  await pressControls('Stand');
+  await pressButtons('Hurry the deal', 'Deal');
+  expect(screen.getByText('7 Lose')).toBeOnTheScreen();
+});
+
+test('the second tap of a double tap on the felt does not open the verdict', async () => {
+  await renderTable(answerRequest(createGame({ seed: SEED, pace: 'slow' })));
+  await pressControls('Stand');
+  await pressButtons('Hurry the deal');
+  fireEvent.press(screen.getByText(/^Wrong/));
+  await advanceTime();
+  expect(screen.queryByText('EV on this shoe')).toBeNull();
+});
+
+test('a tap on a verdict opens the EVs', async () => {
+  await renderTable(createGame({ seed: SEED }));
+  await pressControls('Deal', 'Stand');
+  fireEvent.press(screen.getByText(/^Wrong/));
+  await advanceTime();
+  expect(screen.getByText('EV on this shoe')).toBeOnTheScreen();
+});
+
+test('the verdict on an error names no action but the right one', async () => {
+  await renderTable(createGame({ seed: SEED }));
+  await pressControls('Deal', 'Stand');
+  expect(screen.getByText('Hard 7 v 6 · EV lost 0.1819')).toBeOnTheScreen();
+});
+
+test('the outcome of insurance is shown under the dealer', async () => {
+  await renderTable(playUntil(createGame(), ({ round }) => round?.phase === 'insurance'));
+  await pressControls('Insure');
+  expect(screen.getByLabelText(/^Dealer: .* insurance (wins|loses)$/)).toBeOnTheScreen();
 });
 
 test('a hinted play does not count toward accuracy', async () => {

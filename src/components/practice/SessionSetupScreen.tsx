@@ -40,7 +40,7 @@ export function SessionSetupScreen(): ReactNode {
       type: isBlackjack ? 'count' : 'equity',
       presetSnapshot: preset,
       label: label.trim(),
-      isExactCards: isExactCards || !isBlackjack,
+      isExactCards: (isExactCards && !isTable) || !isBlackjack,
       table: isTable ? { ...tableOptions, seed: pickSeed(random) } : null,
     });
   }
@@ -65,6 +65,11 @@ export function SessionSetupScreen(): ReactNode {
           value={mode}
           onChange={setMode}
         />
+      )}
+      {isBlackjack && !isTable && (
+        <CaptionText>
+          You deal from a real deck and tap in each card. No deck at hand? Choose “Deal for me”.
+        </CaptionText>
       )}
       {isTable && <TableOptionsPanel options={tableOptions} onChange={setTableOptions} />}
       <Panel heading="Rules" paddingBottom="$xs">

@@ -12,39 +12,27 @@ import { FONT_SIZE, RADIUS } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
 import type { FeltHand } from './feltHands';
-import { TAG_OVERHANG, type HandLayout, type Point } from './feltLayout';
+import type { Box, HandLayout, Point } from './handLayout';
 
 /** The hole card is part of the same step as the last player card, and follows it. */
 const HOLE_CARD_DELAY_MS = 130;
-const MAX_BADGE_SIZE = { width: 28, height: 18 } as const;
 
-export interface PlacedHand extends FeltHand, HandLayout {
+export interface PositionedHand extends FeltHand, HandLayout {
   readonly roundNumber: number;
   readonly isDiscarded: boolean;
 }
 
 interface FeltCardsProps {
-  readonly hands: readonly PlacedHand[];
+  readonly hands: readonly PositionedHand[];
   readonly hasTags: boolean;
   readonly shoeCenter: Point;
   readonly trayCenter: Point;
 }
 
-interface HiLoBadgeProps extends Pick<HandLayout, 'cardWidth' | 'exposedWidth'> {
-  readonly card: Card;
-}
-
-function HiLoBadge({ card, cardWidth, exposedWidth }: HiLoBadgeProps): ReactNode {
+function HiLoBadge({ card, box }: { readonly card: Card; readonly box: Box }): ReactNode {
   const tag = getHiLoTag(card);
-  const width = Math.min(exposedWidth - 1, MAX_BADGE_SIZE.width);
-  const height = Math.min(cardWidth * 0.36, MAX_BADGE_SIZE.height);
-  const badgeStyle = {
-    width,
-    height,
-    left: (exposedWidth - width) / 2,
-    bottom: -Math.min(cardWidth * TAG_OVERHANG, height / 2),
-    backgroundColor: palette[getSignColor(tag)],
-  };
+  const { x: left, y: top, width, height } = box;
+  const badgeStyle = { left, top, width, height, backgroundColor: palette[getSignColor(tag)] };
   return (
     <View style={[styles.badge, badgeStyle]}>
       <Text
@@ -69,26 +57,23 @@ function getOffTablePose(center: Point, cardWidth: number): CardPose {
 export function FeltCards({ hands, hasTags, shoeCenter, trayCenter }: FeltCardsProps): ReactNode {
   return (
     <View aria-hidden style={styles.layer}>
-      {hands.flatMap(
-        ({ cards, cardPositions, cardWidth, exposedWidth, roundNumber, isDiscarded }) =>
-          cards.map(({ key, card }, index) => (
-            <DealtCardMotion
-              key={`${roundNumber}-${key}`}
-              {...(isDiscarded
-                ? getOffTablePose(trayCenter, cardWidth)
-                : { ...cardPositions[index], isOnTable: true })}
-              origin={getOffTablePose(shoeCenter, cardWidth)}
-              isFaceUp={card !== null}
-              delayMs={card === null ? HOLE_CARD_DELAY_MS : 0}
-            >
-              <View style={[styles.shadow, { borderRadius: cardWidth / 10 }]}>
-                <CardGraphic card={card} width={cardWidth} />
-              </View>
-              {hasTags && card && (
-                <HiLoBadge card={card} cardWidth={cardWidth} exposedWidth={exposedWidth} />
-              )}
-            </DealtCardMotion>
-          )),
+      {hands.flatMap(({ cards, cardLayouts, cardWidth, roundNumber, isDiscarded }) =>
+        cards.map(({ key, card }, index) => (
+          <DealtCardMotion
+            key={`${roundNumber}-${key}`}
+            {...(isDiscarded
+              ? getOffTablePose(trayCenter, cardWidth)
+              : { x: cardLayouts[index].x, y: cardLayouts[index].y, isOnTable: true })}
+            origin={getOffTablePose(shoeCenter, cardWidth)}
+            isFaceUp={card !== null}
+            delayMs={card === null ? HOLE_CARD_DELAY_MS : 0}
+          >
+            <View style={[styles.shadow, { borderRadius: cardWidth / 10 }]}>
+              <CardGraphic card={card} width={cardWidth} />
+            </View>
+            {hasTags && card && <HiLoBadge card={card} box={cardLayouts[index].tag} />}
+          </DealtCardMotion>
+        )),
       )}
     </View>
   );

@@ -2,29 +2,25 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { CARD_ASPECT_RATIO } from '@/components/cards/CardGraphic';
-import { describeCard } from '@/engine/text/cardLabels';
 import { FONT_FAMILY } from '@/theme/fonts';
 import { FONT_SIZE, MAX_FONT_SCALE, RADIUS, SPACE } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
-import type { PlacedHand } from './FeltCards';
-import type { FeltHand } from './feltHands';
+import type { PositionedHand } from './FeltCards';
+import { describeFeltHand } from './feltHands';
 
 const MIN_WIDE_FRAME_WIDTH = 90;
 
-export function describeFeltHand({ name, cards, label }: FeltHand): string {
-  const cardNames = cards.map(({ card }) => (card ? describeCard(card) : 'face-down card'));
-  return `${name}: ${cardNames.join(', ') || 'no cards'}. ${label}`.trim();
-}
-
 interface HandLabelProps {
-  readonly hand: PlacedHand;
+  readonly hand: PositionedHand;
   readonly height: number;
   readonly isHighlighted: boolean;
+  /** Outlines the cards, to distinguish the hand in play from the others. */
+  readonly isFramed: boolean;
 }
 
 /** The total below a hand, or its outline before the deal. Screen readers get the whole hand. */
-export function HandLabel({ hand, height, isHighlighted }: HandLabelProps): ReactNode {
+export function HandLabel({ hand, height, isHighlighted, isFramed }: HandLabelProps): ReactNode {
   const { frame, cardWidth, label, color } = hand;
   const isWide = frame.width >= MIN_WIDE_FRAME_WIDTH;
   return (
@@ -37,6 +33,7 @@ export function HandLabel({ hand, height, isHighlighted }: HandLabelProps): Reac
         { left: frame.x, top: frame.y, width: frame.width, height: frame.height },
       ]}
     >
+      {isFramed && <View style={styles.turnOutline} />}
       {hand.cards.length === 0 && (
         <View style={[styles.outline, { width: cardWidth, height: cardWidth * CARD_ASPECT_RATIO }]}>
           <View style={styles.diamond} />
@@ -70,6 +67,14 @@ export function HandLabel({ hand, height, isHighlighted }: HandLabelProps): Reac
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', alignItems: 'center', justifyContent: 'flex-end' },
+  turnOutline: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+    borderColor: palette.goldBorder,
+    backgroundColor: palette.goldFaint,
+  },
   outline: {
     position: 'absolute',
     top: SPACE.xs,
@@ -90,7 +95,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: 2,
+    marginBottom: SPACE.xs,
     borderRadius: RADIUS.pill,
     backgroundColor: palette.scrim,
   },

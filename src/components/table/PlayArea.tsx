@@ -1,18 +1,20 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { BlackjackRules } from '@/engine/blackjack/rules';
 import type { Round } from '@/engine/table/round';
-import { MAX_FONT_SCALE, SPACE } from '@/theme/metrics';
+import type { PeekResult } from '@/engine/table/tableView';
+import { useFontScale } from '@/hooks/useFontScale';
+import { SPACE } from '@/theme/metrics';
 
-import { FeltCards, type PlacedHand } from './FeltCards';
+import { FeltCards, type PositionedHand } from './FeltCards';
 import { getDealerFeltHand, listPlayerFeltHands } from './feltHands';
-import { layOutFelt, type Box, type LayoutOptions, type Size } from './feltLayout';
+import { getMinFeltHeight, layOutFelt } from './feltLayout';
 import { FeltLettering } from './FeltLettering';
 import { HandLabel } from './HandLabel';
+import type { Box, LayoutOptions, Size } from './handLayout';
 
 const LABEL_HEIGHT = 20;
-const MIN_HEIGHT = 256;
 /** The centres of the tray and the shoe, from the top corners of the play area. */
 const CORNER_OFFSET = { x: 20, y: -34 } as const;
 
@@ -21,18 +23,20 @@ interface PlayAreaProps {
   readonly round: Round;
   readonly roundNumber: number;
   readonly discardedRound: Round | null;
+  readonly peekResult: PeekResult | null;
   readonly hasTags: boolean;
   readonly isDealing: boolean;
   /** Shown between the dealer and the spots. */
   readonly notice: ReactNode;
 }
 
-function placeRound(
+function layOutRound(
   round: Round,
+  peekResult: PeekResult | null,
   options: LayoutOptions,
-  fields: Pick<PlacedHand, 'roundNumber' | 'isDiscarded'>,
-): { band: Box; hands: PlacedHand[] } {
-  const dealerHand = getDealerFeltHand(round);
+  fields: Pick<PositionedHand, 'roundNumber' | 'isDiscarded'>,
+): { band: Box; hands: PositionedHand[] } {
+  const dealerHand = getDealerFeltHand(round, peekResult);
   const playerHands = listPlayerFeltHands(round);
   const cardCounts = playerHands.map((hand) => hand.cards.length);
   const layout = layOutFelt(dealerHand.cards.length, cardCounts, options);
@@ -47,10 +51,15 @@ function placeRound(
 
 function SizedPlayArea(props: PlayAreaProps & LayoutOptions): ReactNode {
   const { rules, round, roundNumber, discardedRound, hasTags, isDealing, notice, width } = props;
-  const { band, hands } = placeRound(round, props, { roundNumber, isDiscarded: false });
+  const { band, hands } = layOutRound(round, props.peekResult, props, {
+    roundNumber,
+    isDiscarded: false,
+  });
   const discardedHands = discardedRound
-    ? placeRound(discardedRound, props, { roundNumber: roundNumber - 1, isDiscarded: true }).hands
+    ? layOutRound(discardedRound, null, props, { roundNumber: roundNumber - 1, isDiscarded: true })
+        .hands
     : [];
+  const hasSeveralHands = round.spots.flat().length > 1;
 
   return (
     <>
@@ -63,6 +72,7 @@ function SizedPlayArea(props: PlayAreaProps & LayoutOptions): ReactNode {
           hand={hand}
           height={props.labelHeight}
           isHighlighted={hand.hasTurn && !isDealing}
+          isFramed={hand.hasTurn && hasSeveralHands}
         />
       ))}
       <FeltCards
@@ -79,19 +89,20 @@ function SizedPlayArea(props: PlayAreaProps & LayoutOptions): ReactNode {
 /** The dealer's hand above the spots, scaled to the space available. */
 export function PlayArea(props: PlayAreaProps): ReactNode {
   const [size, setSize] = useState<Size | null>(null);
-  const textScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const labelHeight = LABEL_HEIGHT * Math.max(useFontScale(), 1);
+  const minHeight = getMinFeltHeight(props.round.spots.flat().length, labelHeight);
 
   return (
     <View
       role="group"
       aria-label="Table"
-      style={{ flexGrow: 1, marginTop: SPACE.xs, minHeight: MIN_HEIGHT * textScale }}
+      style={{ flexGrow: 1, marginTop: SPACE.xs, minHeight }}
       onLayout={({ nativeEvent: { layout } }) => {
         // On web, a screen that another one covers is measured as empty.
         if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
       }}
     >
-      {size && <SizedPlayArea {...props} {...size} labelHeight={LABEL_HEIGHT * textScale} />}
+      {size && <SizedPlayArea {...props} {...size} labelHeight={labelHeight} />}
     </View>
   );
 }

@@ -43,6 +43,11 @@ export function PracticeTable({ active, config }: PracticeTableProps): ReactNode
     if (request?.kind === 'shuffle') playStep(FULL_SHUFFLE_STEP);
   }
 
+  function openNoticeDetails(): void {
+    // The notice lies under the second tap of a double tap that skips the dealing delay.
+    if (acceptsInput) setOpenSheet(wrongCheck ? 'recap' : 'check');
+  }
+
   function submitCount(enteredCount: number): void {
     if (request?.kind !== 'countCheck') return;
     playStep({ kind: 'countCheck', enteredCount });
@@ -72,7 +77,7 @@ export function PracticeTable({ active, config }: PracticeTableProps): ReactNode
             isEnabled={acceptsInput}
             onChoose={playChoice}
             onContinue={continuePlay}
-            onHurry={showAllSteps}
+            onSkipDelay={showAllSteps}
           />
         </>
       }
@@ -81,10 +86,8 @@ export function PracticeTable({ active, config }: PracticeTableProps): ReactNode
         view={view}
         request={request}
         notice={hint ?? getEventNotice(event, helpLevel)}
-        onPressNotice={
-          hasNoticeDetails ? () => setOpenSheet(wrongCheck ? 'recap' : 'check') : undefined
-        }
-        onHurry={showAllSteps}
+        onPressNotice={hasNoticeDetails ? openNoticeDetails : undefined}
+        onSkipDelay={showAllSteps}
       />
       <HandCheckSheet
         hands={[...state.hands].reverse()}

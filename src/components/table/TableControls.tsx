@@ -25,11 +25,11 @@ interface TableControlsProps {
   onChoose(choice: Choice): void;
   /** Answers a request that has no choices. */
   onContinue(): void;
-  onHurry(): void;
+  onSkipDelay(): void;
 }
 
 export function TableControls(props: TableControlsProps): ReactNode {
-  const { request, isEnabled, onChoose, onContinue, onHurry } = props;
+  const { request, isEnabled, onChoose, onContinue, onSkipDelay } = props;
 
   useKeyPress((key) => {
     if (isChoiceRequest(request)) {
@@ -38,7 +38,7 @@ export function TableControls(props: TableControlsProps): ReactNode {
       return isOfferKey;
     }
     if (key !== 'enter' && key !== ' ') return false;
-    if (request === null) onHurry();
+    if (request === null) onSkipDelay();
     else if (isEnabled) onContinue();
     return true;
   });

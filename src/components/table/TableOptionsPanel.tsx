@@ -17,7 +17,7 @@ export const INITIAL_TABLE_OPTIONS: TableOptions = {
 };
 
 const HELP_LEVEL_DESCRIPTIONS: Readonly<Record<HelpLevel, string>> = {
-  guided: 'Cards carry their Hi-Lo tags, the count is shown, and you can ask for a hint.',
+  guided: 'Start here. The count and each card’s Hi-Lo tag are shown, and you can ask for a hint.',
   coached: 'You keep the count and give it between rounds. Each play gets a verdict.',
   exam: 'You keep the count, with no chart. Nothing is revealed until the Summary.',
 };
@@ -37,7 +37,6 @@ export function TableOptionsPanel({ options, onChange }: TableOptionsPanelProps)
     <Panel heading="Table">
       <ChoiceTiles
         label="Level of help"
-        isLabelHidden
         options={listTileOptions(HELP_LEVEL_LABELS)}
         value={options.helpLevel}
         onChange={(helpLevel) => onChange({ ...options, helpLevel })}

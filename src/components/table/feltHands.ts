@@ -4,7 +4,9 @@ import { formatCardCode, type Card } from '@/engine/cards/card';
 import { getCurrentHandIndex, type PlayerHand } from '@/engine/session/playerHands';
 import { findFixedOutcome, getHandOutcome, type HandOutcome } from '@/engine/table/outcome';
 import type { Round } from '@/engine/table/round';
+import type { PeekResult } from '@/engine/table/tableView';
 import { describeHandTotal } from '@/engine/text/blackjackLabels';
+import { describeCard } from '@/engine/text/cardLabels';
 import type { ColorName } from '@/theme/palette';
 
 const OUTCOME_STYLES: Readonly<Record<HandOutcome, { label: string; color: ColorName }>> = {
@@ -14,6 +16,12 @@ const OUTCOME_STYLES: Readonly<Record<HandOutcome, { label: string; color: Color
   loss: { label: 'Lose', color: 'negative' },
   bust: { label: 'Bust', color: 'negative' },
   surrender: { label: 'Surrender', color: 'surrender' },
+};
+
+const PEEK_RESULT_LABELS: Readonly<Record<PeekResult, string>> = {
+  noBlackjack: 'no blackjack',
+  insuranceLost: 'insurance loses',
+  insuranceWon: 'insurance wins',
 };
 
 export interface FeltCard {
@@ -33,6 +41,11 @@ export interface FeltHand {
   readonly hasTurn: boolean;
 }
 
+export function describeFeltHand({ name, cards, label }: FeltHand): string {
+  const cardNames = cards.map(({ card }) => (card ? describeCard(card) : 'face-down card'));
+  return `${name}: ${cardNames.join(', ') || 'no cards'}. ${label}`.trim();
+}
+
 function formatDealerLabel(dealerCards: readonly Card[]): string {
   if (isNatural(dealerCards, 1)) return OUTCOME_STYLES.blackjack.label;
   if (dealerCards.length === 1 && dealerCards[0].rank === 'A') return 'Ace';
@@ -40,13 +53,17 @@ function formatDealerLabel(dealerCards: readonly Card[]): string {
   return total > 21 ? `${total} ${OUTCOME_STYLES.bust.label}` : describeHandTotal(dealerCards);
 }
 
-export function getDealerFeltHand({ phase, dealerCards }: Round): FeltHand {
+export function getDealerFeltHand(
+  { phase, dealerCards }: Round,
+  peekResult: PeekResult | null,
+): FeltHand {
   const isHoleCardDown = phase !== 'initialDeal' && dealerCards.length === 1;
   const cards = isHoleCardDown ? [...dealerCards, null] : dealerCards;
+  const suffix = peekResult ? ` · ${PEEK_RESULT_LABELS[peekResult]}` : '';
   return {
     name: 'Dealer',
     cards: cards.map((card, index) => ({ key: `dealer-${index}`, card })),
-    label: cards.length < 2 ? '' : formatDealerLabel(dealerCards),
+    label: cards.length < 2 ? '' : formatDealerLabel(dealerCards) + suffix,
     color: isNatural(dealerCards, 1) ? OUTCOME_STYLES.blackjack.color : 'text',
     hasTurn: false,
   };

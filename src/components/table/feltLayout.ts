@@ -1,43 +1,22 @@
-import { CARD_ASPECT_RATIO } from '@/components/cards/CardGraphic';
+import {
+  clampValue,
+  layOutHand,
+  type Box,
+  type HandLayout,
+  type LayoutOptions,
+} from './handLayout';
 
-/** In card widths. The index of a card fits in the part that the next card leaves uncovered. */
-const CARD_STEP = { min: 0.5, max: 1.07 } as const;
-const LINE_STEP = 0.8;
-export const TAG_OVERHANG = 0.14;
-
-const FRAME_PADDING = 3;
-const LABEL_GAP = 3;
-const MAX_CARD_WIDTH = 96;
-/** A hand wraps onto another line only if its cards would be narrower than this. */
-const LEGIBLE_CARD_WIDTH = 42;
-/** The share of its cell's width that a hand may fill when packed, and when spread out. */
-const CELL_SHARES = { packed: 0.9, spread: 0.76 } as const;
-const MAX_ARC_OFFSET = 14;
-const BAND_HEIGHT = { min: 48, max: 76, share: 0.17 } as const;
+/** In label heights, so that the notice in the band still fits at a large text size. */
+const MIN_BAND_HEIGHT = 2.4;
+const BAND_HEIGHT = { max: 76, share: 0.17 } as const;
+/** The height that the cards of all rows share on the smallest felt. */
+const MIN_CARDS_HEIGHT = 156;
+const MAX_COLUMN_COUNT = 4;
+/** Height over width. From this ratio, four hands get larger cards on two rows than on one. */
+const TALL_FELT_RATIO = 1.3;
 
 /** The dealer's share of the height outside the band, for one, two and three rows of hands. */
 const DEALER_SHARES = [0.47, 0.32, 0.25];
-
-export interface Size {
-  readonly width: number;
-  readonly height: number;
-}
-
-export interface Point {
-  readonly x: number;
-  readonly y: number;
-}
-
-export interface Box extends Point, Size {}
-
-export interface HandLayout {
-  /** Encloses the cards and the label below them. */
-  readonly frame: Box;
-  readonly cardWidth: number;
-  /** The width of a card that the next card leaves uncovered. */
-  readonly exposedWidth: number;
-  readonly cardPositions: readonly Point[];
-}
 
 export interface FeltLayout {
   readonly dealer: HandLayout;
@@ -46,60 +25,10 @@ export interface FeltLayout {
   readonly hands: readonly HandLayout[];
 }
 
-export interface LayoutOptions extends Size {
-  readonly labelHeight: number;
-  readonly hasTags: boolean;
-}
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
-
-/** `arcPosition` from -1 to 1 moves the hand up or down, within the room that `cell` has spare. */
-function layOutHand(
-  cell: Box,
-  cardCount: number,
-  { labelHeight, hasTags }: LayoutOptions,
-  arcPosition = 0,
-): HandLayout {
-  // Room for two cards keeps a hand still while its second card is dealt.
-  const slotCount = Math.max(cardCount, 2);
-  const cardHeight = CARD_ASPECT_RATIO + (hasTags ? TAG_OVERHANG : 0);
-  const lineStep = hasTags ? cardHeight : LINE_STEP;
-  const fixedHeight = 2 * FRAME_PADDING + LABEL_GAP + labelHeight;
-
-  const candidates = [1, 2, 3].map((lineCount) => {
-    const columnCount = Math.max(Math.ceil(slotCount / lineCount), 2);
-    const heightFactor = cardHeight + (Math.ceil(slotCount / columnCount) - 1) * lineStep;
-    const cardWidth = Math.min(
-      MAX_CARD_WIDTH,
-      (cell.width * CELL_SHARES.packed) / (1 + (columnCount - 1) * CARD_STEP.min),
-      (cell.height - fixedHeight) / heightFactor,
-    );
-    return { columnCount, heightFactor, cardWidth: Math.floor(cardWidth) };
-  });
-  const { columnCount, heightFactor, cardWidth } = candidates.reduce((best, other) =>
-    best.cardWidth < Math.min(other.cardWidth, LEGIBLE_CARD_WIDTH) ? other : best,
-  );
-  const cardStep = clampValue(
-    (cell.width * CELL_SHARES.spread - cardWidth) / (columnCount - 1),
-    cardWidth * CARD_STEP.min,
-    cardWidth * CARD_STEP.max,
-  );
-
-  const height = cardWidth * heightFactor + fixedHeight;
-  const margin = (cell.height - height) / 2;
-  const top = cell.y + margin + arcPosition * Math.min(margin, MAX_ARC_OFFSET);
-  const left = cell.x + (cell.width - cardWidth - (columnCount - 1) * cardStep) / 2;
-  return {
-    frame: { x: cell.x, y: top, width: cell.width, height },
-    cardWidth,
-    exposedWidth: Math.min(cardStep, cardWidth),
-    cardPositions: Array.from({ length: cardCount }, (_, index) => ({
-      x: left + (index % columnCount) * cardStep,
-      y: top + FRAME_PADDING + Math.floor(index / columnCount) * lineStep * cardWidth,
-    })),
-  };
+/** Below this height the felt scrolls instead of shrinking its cards. */
+export function getMinFeltHeight(handCount: number, labelHeight: number): number {
+  const labelRowCount = 1 + Math.ceil(handCount / MAX_COLUMN_COUNT);
+  return MIN_CARDS_HEIGHT + (MIN_BAND_HEIGHT + labelRowCount) * labelHeight;
 }
 
 /** Fits the dealer and up to twelve hands, in playing order, with the largest cards possible. */
@@ -108,12 +37,14 @@ export function layOutFelt(
   handCardCounts: readonly number[],
   options: LayoutOptions,
 ): FeltLayout {
-  const { width, height } = options;
+  const { width, height, labelHeight } = options;
   const handCount = handCardCounts.length;
-  const rowCount = handCount <= 3 ? 1 : Math.max(Math.ceil(handCount / 4), 2);
+  const isTwoByTwo = handCount === MAX_COLUMN_COUNT && height >= width * TALL_FELT_RATIO;
+  const rowCount = isTwoByTwo ? 2 : Math.ceil(handCount / MAX_COLUMN_COUNT);
   const columnCount = Math.ceil(handCount / rowCount);
 
-  const { min, max, share } = BAND_HEIGHT;
+  const { max, share } = BAND_HEIGHT;
+  const min = MIN_BAND_HEIGHT * labelHeight;
   const bandHeight = rowCount > 2 ? min : clampValue(height * share, min, max);
   const dealerHeight = (height - bandHeight) * DEALER_SHARES[rowCount - 1];
   const cellWidth = width / columnCount;

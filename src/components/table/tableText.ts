@@ -32,12 +32,20 @@ export interface Notice {
   readonly detail: string;
 }
 
+/** Omits a wrong action, because "Hard 7 v 6: stand" reads as advice. */
+function describePlay(hand: Hand): string {
+  const { kind, verdict, action } = hand;
+  if (kind === 'insurance') return action === 'insure' ? 'Insurance taken' : 'Insurance declined';
+  if (verdict === 'error') return describeHand(hand);
+  return `${describeHand(hand)}: ${CHOICE_LABELS[action].toLowerCase()}`;
+}
+
 function getVerdictNotice(hand: Hand): Notice {
-  const { verdict, action, correctAction, evLoss, isHinted } = hand;
-  const parts = [`${describeHand(hand)}: ${CHOICE_LABELS[action].toLowerCase()}`];
+  const { verdict, correctAction, evLoss, isHinted } = hand;
+  const parts = [describePlay(hand)];
   if (evLoss === null) parts.push('estimated');
   if (evLoss) parts.push(`EV ${evLoss > 0 ? 'lost' : 'gained'} ${formatEvMagnitude(evLoss)}`);
-  else if (isHinted) parts.push('hinted');
+  if (isHinted) parts.push('hinted');
   const source = hand.kind === 'insurance' ? 'Best' : 'Chart';
   const correction =
     verdict === 'error' ? `. ${source} action: ${CHOICE_LABELS[correctAction]}` : '';
@@ -70,7 +78,7 @@ const HINT_STYLE = { glyph: 'help-circle', color: 'goldBright' } as const;
 
 export function getInsuranceHint(unseen: RankCounts): Notice {
   const choice = getInsuranceEv(unseen) > 0 ? 'insure' : 'declineInsurance';
-  const detail = `Tens are ${formatPercent(getTenDensity(unseen))} of the unseen cards`;
+  const detail = `Unseen tens: ${formatPercent(getTenDensity(unseen))}. Insure above a third`;
   return { ...HINT_STYLE, title: `Hint: ${CHOICE_LABELS[choice]}`, detail };
 }
 

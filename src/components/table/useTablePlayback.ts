@@ -20,7 +20,7 @@ interface TablePlayback {
   readonly view: TableView;
   /** Some stored steps are not shown yet. */
   readonly isDealing: boolean;
-  /** False while dealing, and briefly after each play so that a double tap plays once. */
+  /** False while dealing, and briefly after a play or a skip, so that a double tap acts once. */
   readonly acceptsInput: boolean;
   showAllSteps(): void;
 }
@@ -50,7 +50,10 @@ export function useTablePlayback(active: LoadedSession, config: TableConfig): Ta
   const { steps } = active.session;
   const intervalMs = CARD_INTERVALS_MS[config.pace];
   const [storedView, setStoredView] = useState(() => createTableView(active, config));
-  const [unlockedStepCount, setUnlockedStepCount] = useState(steps.length);
+  const [skipCount, setSkipCount] = useState(0);
+  // Increases with every play and every skip.
+  const inputVersion = steps.length + skipCount;
+  const [unlockedVersion, setUnlockedVersion] = useState(inputVersion);
 
   const view = showStepsWhile(
     storedView,
@@ -68,14 +71,19 @@ export function useTablePlayback(active: LoadedSession, config: TableConfig): Ta
   }, [view, steps, intervalMs]);
 
   useEffect(() => {
-    const timer = setTimeout(() => setUnlockedStepCount(steps.length), INPUT_LOCK_MS);
+    const timer = setTimeout(() => setUnlockedVersion(inputVersion), INPUT_LOCK_MS);
     return () => clearTimeout(timer);
-  }, [steps.length]);
+  }, [inputVersion]);
+
+  function showAllSteps(): void {
+    setStoredView(showStepsWhile(view, steps, () => true));
+    setSkipCount(skipCount + 1);
+  }
 
   return {
     view,
     isDealing,
-    acceptsInput: !isDealing && unlockedStepCount === steps.length,
-    showAllSteps: () => setStoredView(showStepsWhile(view, steps, () => true)),
+    acceptsInput: !isDealing && unlockedVersion === inputVersion,
+    showAllSteps,
   };
 }

@@ -48,10 +48,14 @@ function updateRound(round: Round, changes: Partial<Round>): Round {
   return { phase, spots, spotIndex, dealerCards, collectedHands };
 }
 
-function hasEarlySurrenderPhase(round: Round, rules: BlackjackRules): boolean {
-  if (rules.surrender !== 'early') return false;
-  const upValue = getCardValue(round.dealerCards[0]);
+/** The dealer peeks under an ace or a ten. */
+export function hasPeek({ dealerCards: [upCard] }: Round): boolean {
+  const upValue = getCardValue(upCard);
   return upValue === ACE_VALUE || upValue === TEN_VALUE;
+}
+
+function hasEarlySurrenderPhase(round: Round, rules: BlackjackRules): boolean {
+  return rules.surrender === 'early' && hasPeek(round);
 }
 
 function isSpotOpen(hands: PlayerHands): boolean {

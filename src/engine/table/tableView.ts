@@ -1,3 +1,4 @@
+import { isNatural } from '../blackjack/actions';
 import type { Hand } from '../session/hand';
 import {
   applySteps,
@@ -7,7 +8,7 @@ import {
 } from '../session/sessionState';
 import type { Step } from '../session/step';
 import { replayTable } from './replayTable';
-import { listFaceUpCards, type Round } from './round';
+import { hasPeek, listFaceUpCards, type Round, type TablePhase } from './round';
 import type { TableConfig } from './tableConfig';
 import { applyTableStep, type TableState } from './tableState';
 
@@ -16,6 +17,10 @@ export type TableEvent =
   | { readonly kind: 'hand'; readonly hand: Hand }
   | { readonly kind: 'countCheck'; readonly check: CountCheck }
   | { readonly kind: 'shuffle'; readonly isMidRound: boolean };
+
+export type PeekResult = 'noBlackjack' | 'insuranceLost' | 'insuranceWon';
+
+const PHASES_BEFORE_PEEK: readonly TablePhase[] = ['initialDeal', 'earlySurrender', 'insurance'];
 
 /** The session after the steps shown so far, which trail the stored steps while cards are dealt. */
 export interface TableView {
@@ -67,6 +72,20 @@ export function showStep(view: TableView, step: Step): TableView {
     event: isNewRound ? null : (findEvent(step, state) ?? view.event),
     discardedRound: isNewRound || table.round === null ? view.table.round : null,
   };
+}
+
+/** What the dealer's peek has made public, beyond the cards showing. Null before the peek. */
+export function findPeekResult({
+  table: { round, holeCard },
+  state,
+}: TableView): PeekResult | null {
+  if (!round || PHASES_BEFORE_PEEK.includes(round.phase) || !hasPeek(round)) return null;
+  // A blackjack is reported only when its hole card has been turned over.
+  if (holeCard && isNatural([round.dealerCards[0], holeCard], 1)) return null;
+  if (state.hands.some(({ action }) => action === 'insure')) {
+    return isNatural(round.dealerCards, 1) ? 'insuranceWon' : 'insuranceLost';
+  }
+  return holeCard ? 'noBlackjack' : null;
 }
 
 export function countDiscards({ table, state }: TableView): number {

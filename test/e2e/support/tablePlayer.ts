@@ -7,7 +7,10 @@ import { getButton, openWithStorage } from './actions';
 type ChartRows = Record<string, string>;
 
 const ACTION_LABELS: Record<string, string> = { H: 'Hit', S: 'Stand', D: 'Double', P: 'Split' };
-const CONTROL_PATTERN = /^(Deal|Shuffle|Enter count|Stand|No insurance)$/;
+const ENABLED_CONTROL_SELECTOR = ['Deal', 'Shuffle', 'Enter count', 'Stand', 'No insurance']
+  .map((label) => `[role="button"][aria-label="${label}"]:not([aria-disabled="true"])`)
+  .join();
+const POLL_INTERVAL_MS = 25;
 
 const publishedChart: Record<'hard' | 'soft' | 'pairs', ChartRows> = strategy.charts.find(
   ({ variant, decks, h17, das, surrender }) =>
@@ -30,12 +33,19 @@ export function readLabels(locator: Locator) {
   return locator.evaluateAll((elements) => elements.map((element) => element.ariaLabel ?? ''));
 }
 
-/** Waits until the table accepts input, and returns the label of a control that it offers. */
+/**
+ * Waits until the table accepts input, and returns the label of a control that it offers. A locator
+ * retries at up to 500 ms, which would double the wait for the table's input lock on every play.
+ */
 export async function waitForControl(page: Page) {
-  await page.getByLabel(/^Dealer:/).waitFor();
-  return page
-    .getByRole('button', { name: CONTROL_PATTERN, disabled: false })
-    .getAttribute('aria-label');
+  const labelHandle = await page.waitForFunction(
+    (selector) =>
+      document.querySelector('[aria-label^="Dealer:"]') &&
+      document.querySelector(selector)?.ariaLabel,
+    ENABLED_CONTROL_SELECTOR,
+    { polling: POLL_INTERVAL_MS },
+  );
+  return labelHandle.jsonValue();
 }
 
 /** Sums the Hi-Lo tags of spoken card names, independently of the app's own counting. */

@@ -73,6 +73,18 @@ test('paused time is not counted', async () => {
   expect(screen.getByLabelText(`Time: ${cardCount}.0 s`)).toBeOnTheScreen();
 });
 
+test('the first card after a stop shows for one interval', async () => {
+  // A random value of 0 puts the first stop after 8 cards.
+  await renderApp('/drill/countdeck', { clock: FAKE_TIMER_CLOCK, random: () => 0 });
+  fireEvent.press(screen.getByRole('switch', { name: /Stops along the way/ }));
+  await pressAndFinishLeadIn('Start');
+  await playFor(8000);
+  await pressButtons('0', 'Submit');
+  await pressAndFinishLeadIn('Continue');
+  await playFor(1000);
+  expect(screen.getByText(/^Card \d+ of/)).toHaveTextContent(/^Card 10 of/);
+});
+
 test('the wake lock is held only while the run is not paused', async () => {
   let lockCount = 0;
   function acquireLock() {

@@ -15,7 +15,7 @@ const ANSWER_PACE_RANGE = { min: 1, max: 30 } as const;
 const REASON_TEXTS: Readonly<Record<SpeedAdvice['reason'], string>> = {
   faster: 'Two strong runs in a row. You are ready to go faster.',
   confirm: 'One more strong run at this speed, then go faster.',
-  retry: 'Stay at this speed. Accuracy comes first.',
+  retry: 'Accuracy comes first. Aim for a strong run at this speed.',
   slower: 'Two hard runs in a row. Slow down and build back up.',
   fastest: 'That is table speed. Keep it there with longer runs.',
 };

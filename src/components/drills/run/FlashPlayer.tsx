@@ -50,7 +50,9 @@ export function FlashPlayer({
     else onComplete(elapsedMs);
   }
 
-  const stopwatch = useFlashTimer(isDealing ? flashIndex : null, speedSec * 1000, endFlash);
+  // The stopwatch starts at `startIndex`, so the timer's index is relative to it.
+  const timerIndex = isDealing ? flashIndex - startIndex : null;
+  const stopwatch = useFlashTimer(timerIndex, speedSec * 1000, endFlash);
   useAnnouncement(isDealing ? `${cards.map(describeCard).join(', ')}. ${status}` : null);
 
   function handleTap(): void {

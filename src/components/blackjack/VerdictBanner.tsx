@@ -5,7 +5,7 @@ import { Glyph, type GlyphName } from '@/components/common/Glyph';
 import { BodyText, CaptionText, StrongText } from '@/components/common/Typography';
 import type { Hand, Verdict } from '@/engine/session/hand';
 import { CHOICE_LABELS, VERDICT_LABELS } from '@/engine/text/blackjackLabels';
-import { formatEvMagnitude } from '@/engine/text/numbers';
+import { formatEvDifference } from '@/engine/text/numbers';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ColorName } from '@/theme/palette';
 
@@ -20,7 +20,7 @@ export const VERDICT_STYLES: Readonly<
 };
 
 function describeCost(evLoss: number): string {
-  const amount = formatEvMagnitude(evLoss);
+  const amount = formatEvDifference(evLoss);
   const betCount = (Math.abs(evLoss) * 100).toFixed(2);
   return evLoss > 0
     ? `EV lost: ${amount}. Over 100 hands like this, that costs ${betCount} bets.`

@@ -13,7 +13,7 @@ import { pickItem, pickWeightedIndex, type RandomSource } from '../random/random
 import { createDecisionStep, createHand } from '../session/hand';
 import { createRankCounts, removeCards } from '../shoe/shoe';
 import { CHOICE_LABELS, describeHand, VERDICT_LABELS } from '../text/blackjackLabels';
-import { formatEvMagnitude } from '../text/numbers';
+import { formatEvDifference } from '../text/numbers';
 import { dealCellSituation } from './cellHands';
 import type { DrillAnswer } from './drillResult';
 import { formatAnswerCards } from './drillSession';
@@ -140,5 +140,5 @@ export function explainChartAnswer({
   if (given === expected) return chartText;
   if (isCorrect) return `${VERDICT_LABELS.betterForShoe}. The chart play is ${expected}.`;
   if (evLoss === null) return `${chartText} This advice is estimated from the chart.`;
-  return `${chartText} ${given} costs ${formatEvMagnitude(evLoss)} of a bet.`;
+  return `${chartText} ${given} costs ${formatEvDifference(evLoss)} of a bet.`;
 }

@@ -1,8 +1,9 @@
 import { ACTIONS, type Action } from '../blackjack/actions';
 import type { ChartCell } from '../blackjack/chart';
 import type { ActionEvs } from '../blackjack/evaluation';
+import { ACE_VALUE, TEN_VALUE } from '../blackjack/values';
 import { CHOICE_LABELS } from './blackjackLabels';
-import { formatEvMagnitude, formatPercent } from './numbers';
+import { formatEvDifference, formatPercent } from './numbers';
 
 const ACTION_GERUNDS: Readonly<Record<Action, string>> = {
   hit: 'hitting',
@@ -20,6 +21,15 @@ const ACTION_REASONS: Readonly<Record<Action, string>> = {
   surrender: 'Playing this hand out loses more than the half bet that surrender costs.',
 };
 
+/** Early surrender is compared before the peek, when the dealer may still have blackjack. */
+const BEFORE_PEEK_REASONS: Readonly<Record<Action, string>> = {
+  ...ACTION_REASONS,
+  double:
+    'If the dealer has no blackjack, you are the favourite with just one more card, so a second bet pays.',
+  surrender:
+    'With the risk of a dealer blackjack, playing on loses more than the half bet that surrender costs.',
+};
+
 /** Best first. */
 export function rankActionEvs(actionEvs: ActionEvs): { action: Action; ev: number }[] {
   return ACTIONS.flatMap((action) => {
@@ -34,11 +44,16 @@ export function describeCellAction({ action, fallback }: ChartCell): string {
   return fallback === null ? label : `${label} if allowed, otherwise ${fallback}`;
 }
 
+function describeDealerBust({ address, dealerBustChance }: ChartCell): string {
+  const canHaveBlackjack = address.upValue === ACE_VALUE || address.upValue === TEN_VALUE;
+  const subject = canHaveBlackjack ? 'A dealer without blackjack' : 'The dealer';
+  return `${subject} busts ${formatPercent(dealerBustChance)} of the time with this up card.`;
+}
+
 export function explainCell(cell: ChartCell): string {
   const [best, runnerUp] = rankActionEvs(cell.actionEvs);
-  const margin = formatEvMagnitude(best.ev - runnerUp.ev);
-  return (
-    `${ACTION_REASONS[cell.action]} It beats ${ACTION_GERUNDS[runnerUp.action]} by ${margin} of a bet. ` +
-    `The dealer busts ${formatPercent(cell.dealerBustChance)} of the time with this up card.`
-  );
+  const reason = (cell.isBeforePeek ? BEFORE_PEEK_REASONS : ACTION_REASONS)[cell.action];
+  const margin = formatEvDifference(best.ev - runnerUp.ev);
+  const comparison = `It beats ${ACTION_GERUNDS[runnerUp.action]} by ${margin} of a bet.`;
+  return `${reason} ${comparison} ${describeDealerBust(cell)}`;
 }

@@ -23,6 +23,14 @@ export function formatEvMagnitude(ev: number): string {
   return Math.abs(ev).toFixed(EV_DECIMAL_COUNT);
 }
 
+/** As `formatEvMagnitude`, for a non-zero `difference` in a sentence: it never reads as zero. */
+export function formatEvDifference(difference: number): string {
+  const magnitude = formatEvMagnitude(difference);
+  return Number(magnitude) > 0
+    ? magnitude
+    : `less than ${formatEvMagnitude(10 ** -EV_DECIMAL_COUNT)}`;
+}
+
 export function formatPercent(fraction: number, decimalCount = 1): string {
   return `${(fraction * 100).toFixed(decimalCount)}%`;
 }

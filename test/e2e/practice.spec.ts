@@ -141,18 +141,74 @@ test('the shuffle suggestion waits for the hand to end', async ({ page }) => {
   await expect(page.getByRole('status')).toContainText('Time to shuffle');
 });
 
-test('"Test me" hides the count, asks for it and grades the answer', async ({ page }) => {
-  await startSession(page);
-  await page.getByRole('switch', { name: 'Test me' }).click();
-  await expectFigure(page, 'Running count', 'hidden');
-  await expect(getButton(page, 'Deck')).toBeDisabled();
+test.describe('"Test me" after 18 kings', () => {
+  test.beforeEach(async ({ page }) => {
+    await startSession(page);
+    await page.getByRole('switch', { name: 'Test me' }).click();
+    await page.keyboard.type('k'.repeat(18));
+    await expect(getButton(page, 'Enter count')).toBeVisible();
+  });
 
-  // The question takes the keyboard, so the kings typed after it opens are not logged.
-  await page.keyboard.type('k'.repeat(18), { delay: 50 });
-  await expect(page.getByRole('dialog', { name: 'Running count?' })).toBeVisible();
-  const seenLabel = await page.getByLabel(/^Cards seen/).getAttribute('aria-label');
-  await pressButtons(page, 'Minus', ...seenLabel!.replace(/\D/g, ''), 'Submit', 'End session');
-  await expect(page.getByText('1 of 1 right')).toBeVisible();
+  test('hides the count and the deck', async ({ page }) => {
+    await expectFigure(page, 'Running count', 'hidden');
+    await expect(getButton(page, 'Deck')).toBeDisabled();
+  });
+
+  test('logs the cards that are pressed while it asks, and grades with them', async ({ page }) => {
+    await pressButtons(page, '5', 'Enter count');
+    await pressButtons(page.getByRole('dialog'), 'Minus', '1', '7', 'Submit');
+    await pressButtons(page, 'End session');
+    await expect(page.getByText('1 of 1 right')).toBeVisible();
+  });
+
+  test('still asks after a reload', async ({ page }) => {
+    await page.reload();
+    await expect(getButton(page, 'Enter count')).toBeVisible();
+  });
+
+  test('does not ask again when a graded answer is undone', async ({ page }) => {
+    await pressButtons(page, 'Enter count', '0', 'Submit', 'Undo');
+    await expect(page.getByRole('status')).toHaveText('Tap each card as it is dealt');
+  });
+
+  test('stores one answer for a double tap on Submit', async ({ page }) => {
+    await pressButtons(page, 'Enter count', '0');
+    await getButton(page, 'Submit').dblclick({ delay: 40 });
+    await pressButtons(page, 'End session');
+    await expect(page.getByText('0 of 1 right')).toBeVisible();
+    await expectFigure(page, 'Cards', '18');
+  });
+});
+
+test('a double tap on "Start session" logs no card', async ({ page }) => {
+  await page.goto('/setup');
+  await getButton(page, 'Start session').dblclick({ delay: 40 });
+  await expectFigure(page, 'Cards seen', '0');
+});
+
+test('a typed suit does not choose an action in exact-card mode', async ({ page }) => {
+  await page.goto('/setup');
+  await page.getByRole('switch', { name: 'Exact cards' }).click();
+  await pressButtons(page, 'Start session', 'New hand');
+  await page.keyboard.type('6c5c9c');
+  await expect(getButton(page, 'Hit')).toBeEnabled();
+  await page.keyboard.type('kh');
+  await expect(page.getByRole('radio', { name: 'Others, King of hearts' })).toBeVisible();
+});
+
+test.describe('at 320x568', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('the empty state is fully visible', async ({ page }) => {
+    await page.goto('/');
+    await expect(page.getByText(/^Start one/)).toBeInViewport({ ratio: 1 });
+  });
+
+  test('the tools are fully visible during a hand', async ({ page }) => {
+    await startSession(page);
+    await logHand(page, '8 8 6');
+    await expect(getButton(page, 'Shuffle')).toBeInViewport({ ratio: 1 });
+  });
 });
 
 test('starting a second session keeps the first', async ({ page }) => {
@@ -183,6 +239,8 @@ test('a chart cell explains its action', async ({ page }) => {
 test('300 keys at ten a second are stored in order and survive a reload', async ({ page }) => {
   const ranks = [...'23456789TJQKA'.repeat(24)].slice(0, 300);
   await startSession(page);
+  // The keys ignore touches for the length of a double tap after the screen opens.
+  await getButton(page, '2').click({ trial: true });
   const keyCenters = new Map<string, [number, number]>();
   for (const rank of new Set(ranks)) {
     const box = (await getButton(page, rank === 'T' ? '10' : rank).boundingBox())!;

@@ -59,3 +59,11 @@ test.each([
   await pressButtons('5');
   expect(playTap).toHaveBeenCalledTimes(expectedTapCount);
 });
+
+test('"Test me" grades the entered count', async () => {
+  await renderApp('/setup');
+  await pressButtons('Start session');
+  fireEvent.press(screen.getByRole('switch', { name: 'Test me' }));
+  await pressButtons(...'K'.repeat(18), 'Enter count', '0', 'Submit');
+  expect(screen.getByText('You said 0, but the running count was −18.')).toBeOnTheScreen();
+});

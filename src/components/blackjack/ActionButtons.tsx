@@ -22,6 +22,8 @@ const ACTIONS_BY_KEY: Readonly<Record<string, Action>> = {
 interface ActionButtonsProps {
   /** The other actions stay in place, disabled. */
   readonly legalActions: readonly Action[];
+  /** Pass false where H, S and D type suits. */
+  readonly hasShortcuts?: boolean;
   onChoose(action: Action): void;
 }
 
@@ -49,11 +51,15 @@ const ActionKey = memo(function ActionKey({ action, isLegal, onChoose }: ActionK
   );
 });
 
-export function ActionButtons({ legalActions, onChoose }: ActionButtonsProps): ReactNode {
+export function ActionButtons({
+  legalActions,
+  hasShortcuts = true,
+  onChoose,
+}: ActionButtonsProps): ReactNode {
   useKeyPress((key) => {
-    const isLegal = legalActions.includes(ACTIONS_BY_KEY[key]);
-    if (isLegal) onChoose(ACTIONS_BY_KEY[key]);
-    return isLegal;
+    const isHandled = hasShortcuts && legalActions.includes(ACTIONS_BY_KEY[key]);
+    if (isHandled) onChoose(ACTIONS_BY_KEY[key]);
+    return isHandled;
   });
 
   return (

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { XStack } from 'tamagui';
 
 import { ToolButton } from '@/components/common/ToolButton';
-import { useActiveSession } from '@/hooks/useStores';
 
 import { DeckToolButton } from './DeckToolButton';
 import { useCardLogging } from './useCardLogging';
@@ -12,14 +11,15 @@ interface BlackjackToolsProps {
   readonly isCountHidden: boolean;
   readonly canShuffle: boolean;
   readonly isShuffleSuggested: boolean;
+  onToggleCountHidden(): void;
 }
 
 export function BlackjackTools({
   isCountHidden,
   canShuffle,
   isShuffleSuggested,
+  onToggleCountHidden,
 }: BlackjackToolsProps): ReactNode {
-  const updateSession = useActiveSession((state) => state.updateSession);
   const { shuffleShoe } = useCardLogging();
 
   return (
@@ -36,7 +36,7 @@ export function BlackjackTools({
         role="switch"
         aria-checked={isCountHidden}
         isHighlighted={isCountHidden}
-        onPress={() => updateSession({ isCountHidden: !isCountHidden })}
+        onPress={onToggleCountHidden}
       />
       <ToolButton
         glyph="shuffle"

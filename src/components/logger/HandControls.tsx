@@ -21,11 +21,17 @@ export function UndoButton(): ReactNode {
 
 interface HandControlsProps {
   readonly canCheck: boolean;
+  readonly isNewHandPrimary: boolean;
   onCheck(): void;
   onStartHand(): void;
 }
 
-export function HandControls({ canCheck, onCheck, onStartHand }: HandControlsProps): ReactNode {
+export function HandControls({
+  canCheck,
+  isNewHandPrimary,
+  onCheck,
+  onStartHand,
+}: HandControlsProps): ReactNode {
   return (
     <XStack gap={6}>
       <UndoButton />
@@ -37,7 +43,13 @@ export function HandControls({ canCheck, onCheck, onStartHand }: HandControlsPro
         disabled={!canCheck}
         onPress={onCheck}
       />
-      <Button label="New hand" variant="primary" isCompact isFlexible onPress={onStartHand} />
+      <Button
+        label="New hand"
+        variant={isNewHandPrimary ? 'primary' : 'secondary'}
+        isCompact
+        isFlexible
+        onPress={onStartHand}
+      />
     </XStack>
   );
 }

@@ -12,7 +12,7 @@ import { getCurrentHandIndex } from '@/engine/session/playerHands';
 import type { CardRecipient } from '@/engine/session/step';
 import { describeHandTotal } from '@/engine/text/blackjackLabels';
 import { describeCard } from '@/engine/text/cardLabels';
-import { useIsTallWindow } from '@/hooks/useIsTallWindow';
+import { useIsShortWindow, useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
@@ -76,9 +76,10 @@ export function HandSlots({ hand, recipient, onSelectRecipient }: HandSlotsProps
   const { cards } = playerHands[handIndex];
   const owner = playerHands.length > 1 ? `Hand ${handIndex + 1} of ${playerHands.length}` : 'You';
   const awaitsCard = listOpenRecipients(hand).includes('player');
-  const cardWidth = useIsTallWindow() ? 62 : 50;
+  const regularWidth = useIsTallWindow() ? 62 : 50;
+  const cardWidth = useIsShortWindow() ? 30 : regularWidth;
   // A longer hand shrinks to about the width of two cards, and then wraps.
-  const slotCardCount = Math.min(Math.max(cards.length + Number(awaitsCard), 2), 4);
+  const slotCardCount = Math.min(Math.max(cards.length + Number(awaitsCard), 2), 5);
 
   function getSelectionProps(slot: CardRecipient): Pick<HandSlotProps, 'isSelected' | 'onPress'> {
     return { isSelected: recipient === slot, onPress: () => onSelectRecipient(slot) };
@@ -90,7 +91,7 @@ export function HandSlots({ hand, recipient, onSelectRecipient }: HandSlotsProps
         <HandSlot
           label={cards.length >= 2 ? `${owner} · ${describeHandTotal(cards)}` : owner}
           cards={cards}
-          cardWidth={Math.min(cardWidth, (2.2 * cardWidth) / slotCardCount)}
+          cardWidth={Math.min(cardWidth, (2.3 * regularWidth) / slotCardCount)}
           hasPlaceholder={awaitsCard}
           isWide
           {...getSelectionProps('player')}

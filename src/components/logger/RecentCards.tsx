@@ -4,21 +4,25 @@ import { StyleSheet, View } from 'react-native';
 import { CardGraphic } from '@/components/cards/CardGraphic';
 import { TaggedCard } from '@/components/cards/CardRow';
 import type { Card } from '@/engine/cards/card';
-import { useIsTallWindow } from '@/hooks/useIsTallWindow';
+import { useIsShortWindow, useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { SPACE } from '@/theme/metrics';
 
-const SHORT_LAYOUT = { cardCount: 5, cardWidth: 50 };
+const SHORT_LAYOUT = { cardCount: 6, cardWidth: 40 };
+const MEDIUM_LAYOUT = { cardCount: 5, cardWidth: 50 };
 const TALL_LAYOUT = { cardCount: 4, cardWidth: 72 };
 
 interface RecentCardsProps {
   readonly cardsSeen: readonly Card[];
   /** "last" shows one card only, since a row of cards could be counted. */
   readonly display: 'tagged' | 'plain' | 'last';
+  /** Shown after the last card. */
+  readonly children?: ReactNode;
 }
 
 /** The latest cards, newest on the right. With none, a face-down card. */
-export function RecentCards({ cardsSeen, display }: RecentCardsProps): ReactNode {
-  const { cardCount, cardWidth } = useIsTallWindow() ? TALL_LAYOUT : SHORT_LAYOUT;
+export function RecentCards({ cardsSeen, display, children }: RecentCardsProps): ReactNode {
+  const regularLayout = useIsTallWindow() ? TALL_LAYOUT : MEDIUM_LAYOUT;
+  const { cardCount, cardWidth } = useIsShortWindow() ? SHORT_LAYOUT : regularLayout;
   const cards = cardsSeen.slice(display === 'last' ? -1 : -cardCount);
   const firstIndex = cardsSeen.length - cards.length;
   const CardComponent = display === 'tagged' ? TaggedCard : CardGraphic;
@@ -29,6 +33,7 @@ export function RecentCards({ cardsSeen, display }: RecentCardsProps): ReactNode
       {cards.map((card, index) => (
         <CardComponent key={firstIndex + index} card={card} width={cardWidth} />
       ))}
+      {children && <View style={styles.accessory}>{children}</View>}
     </View>
   );
 }
@@ -41,4 +46,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACE.xs,
   },
+  accessory: { maxWidth: 200, marginLeft: SPACE.md },
 });

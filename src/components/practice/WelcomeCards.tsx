@@ -4,15 +4,17 @@ import { View, XStack } from 'tamagui';
 import { CardGraphic } from '@/components/cards/CardGraphic';
 import { FeltSurface } from '@/components/cards/FeltSurface';
 import { parseCardCodes } from '@/engine/cards/card';
+import { useIsShortWindow } from '@/hooks/useIsTallWindow';
 
 const FAN_CARDS = parseCardCodes('5dKhAs');
 
 export function WelcomeCards(): ReactNode {
+  const diameter = useIsShortWindow() ? 140 : 200;
   return (
     <FeltSurface
       aria-hidden
-      width={200}
-      height={200}
+      width={diameter}
+      height={diameter}
       borderRadius="$pill"
       alignItems="center"
       justifyContent="center"
@@ -21,11 +23,11 @@ export function WelcomeCards(): ReactNode {
         {FAN_CARDS.map((card, index) => (
           <View
             key={card.rank}
-            marginHorizontal={-22}
+            marginHorizontal={-0.11 * diameter}
             top={index === 1 ? -4 : 2}
             rotate={`${(index - 1) * 14}deg`}
           >
-            <CardGraphic card={card} width={78} />
+            <CardGraphic card={card} width={0.39 * diameter} />
           </View>
         ))}
       </XStack>

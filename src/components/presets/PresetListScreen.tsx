@@ -1,9 +1,10 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { CaptionText } from '@/components/common/Typography';
+import { TapGuard } from '@/components/drills/run/TapGuard';
 import { useDefaultPreset } from '@/hooks/useDefaultPreset';
 import { usePresets } from '@/hooks/useStores';
 
@@ -12,17 +13,20 @@ import { PresetPanel } from './PresetPanel';
 export function PresetListScreen(): ReactNode {
   const presets = usePresets((state) => state.presets);
   const defaultPreset = useDefaultPreset();
+  const isFocused = useIsFocused();
 
   return (
     <Screen
       title="Rule Presets"
       footer={
-        <Button
-          label="Add preset"
-          glyph="plus"
-          variant="primary"
-          onPress={() => router.navigate('/presets/edit')}
-        />
+        <TapGuard resetKey={Number(isFocused)}>
+          <Button
+            label="Add preset"
+            glyph="plus"
+            variant="primary"
+            onPress={() => router.navigate('/presets/edit')}
+          />
+        </TapGuard>
       }
     >
       {presets.map((preset) => (

@@ -37,8 +37,10 @@ export function PresetPanel({ preset, isDefault }: PresetPanelProps): ReactNode 
           <StrongText size="lg" flexGrow={1} flexShrink={1} maxWidth="100%">
             {preset.name}
           </StrongText>
-          {isDefault && <Tag label="Default" color="goldBright" />}
-          {preset.builtIn && <Tag label="Built-in" color="muted" />}
+          <XStack gap="$xs">
+            {isDefault && <Tag label="Default" color="goldBright" />}
+            {preset.builtIn && <Tag label="Built-in" color="muted" />}
+          </XStack>
         </XStack>
         <CaptionText>{describePreset(preset)}</CaptionText>
         {preset.game === 'blackjack' && <HouseEdgeText rules={preset} />}

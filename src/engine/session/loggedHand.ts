@@ -50,6 +50,12 @@ export function getLoggedHand(steps: readonly Step[]): LoggedHand | null {
   return { startStepIndex, playerHands, dealerUp, otherCards, isFinished };
 }
 
+/** True if the latest step, count checks aside, is a card outside the hand. */
+export function isLoggingOtherCards(steps: readonly Step[]): boolean {
+  const lastStep = steps.findLast((step) => step.kind !== 'countCheck');
+  return lastStep?.kind === 'card' && lastStep.recipient === 'other';
+}
+
 /** Who can take the next card. The first entry is the default. */
 export function listOpenRecipients(hand: LoggedHand | null): CardRecipient[] {
   const recipients: CardRecipient[] = [];

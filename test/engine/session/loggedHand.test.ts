@@ -1,6 +1,10 @@
 import type { Action } from '@/engine/blackjack/actions';
 import { formatCardCodes } from '@/engine/cards/card';
-import { getLoggedHand, getPendingDecision } from '@/engine/session/loggedHand';
+import {
+  getLoggedHand,
+  getPendingDecision,
+  isLoggingOtherCards,
+} from '@/engine/session/loggedHand';
 import { extendSession } from '@/engine/session/sessionState';
 import { FULL_SHUFFLE_STEP } from '@/engine/session/step';
 
@@ -52,4 +56,11 @@ test('a card logged before the decision leaves the shoe without joining the hand
 
 test('a shuffle abandons the hand in progress', () => {
   expect(getPendingDecision(extendSession(playHand('T6T'), [FULL_SHUFFLE_STEP]))).toBeNull();
+});
+
+test('a count check does not end the logging of other cards', () => {
+  const { session } = extendSession(playHand('TT6', ['stand', '59']), [
+    { kind: 'countCheck', enteredCount: 0 },
+  ]);
+  expect(isLoggingOtherCards(session.steps)).toBe(true);
 });

@@ -1,4 +1,8 @@
-import { CARD_COUNT, createCardSet, hasOverlap, type CardSet } from './evaluator/cardSet';
+import { sumValues } from './combinatorics';
+import { CARD_COUNT, getSingleCard, hasOverlap, type CardSet } from './evaluator/cardSet';
+import { HOLE_CARD_COUNT, type Scenario } from './scenario';
+
+type CombosBySeat = Scenario['combosBySeat'];
 
 /** Cards whose use leaves the remaining seats without a deal, whatever else is used. */
 interface Conflict {
@@ -8,17 +12,55 @@ interface Conflict {
 
 const MASK_RANGE = 2 ** (CARD_COUNT / 2);
 
-/** For each combo, the one of its two cards that occurs in more of `combos`. */
-function listPreferredBlockers(combos: readonly CardSet[]): CardSet[] {
+function countCombosByCard(combos: readonly CardSet[]): Uint8Array {
   const comboCounts = new Uint8Array(CARD_COUNT);
   for (const { cardIds } of combos) {
-    comboCounts[cardIds[0]]++;
-    comboCounts[cardIds[1]]++;
+    for (const cardId of cardIds) comboCounts[cardId]++;
   }
-  const cards = Array.from(comboCounts, (_, cardId) => createCardSet([cardId]));
-  return combos.map(({ cardIds }) =>
-    comboCounts[cardIds[0]] > comboCounts[cardIds[1]] ? cards[cardIds[0]] : cards[cardIds[1]],
+  return comboCounts;
+}
+
+/**
+ * A card with more kickers than the other seats have cards always keeps a free kicker, so that card
+ * alone replaces its combos. "KK+, Ax" becomes four aces and six pairs of kings.
+ */
+function removeSpareKickers(combos: readonly CardSet[], otherCardCount: number): CardSet[] {
+  const comboCounts = countCombosByCard(combos);
+  const singleCards = [...comboCounts.keys()]
+    .filter((cardId) => comboCounts[cardId] > otherCardCount)
+    .map(getSingleCard);
+  const otherCombos = combos.filter(
+    ({ cardIds }) => Math.max(comboCounts[cardIds[0]], comboCounts[cardIds[1]]) <= otherCardCount,
   );
+  return [...singleCards, ...otherCombos];
+}
+
+/** For each combo, its card that occurs in the most `combos`. */
+function listPreferredBlockers(combos: readonly CardSet[]): CardSet[] {
+  const comboCounts = countCombosByCard(combos);
+  return combos.map(({ cardIds }) => {
+    const firstId = cardIds[0];
+    const lastId = cardIds[cardIds.length - 1];
+    return getSingleCard(comboCounts[firstId] > comboCounts[lastId] ? firstId : lastId);
+  });
+}
+
+/** An upper bound on disjoint `combos`: each connected component of n cards holds at most n / 2. */
+function getDisjointComboBound(combos: readonly CardSet[]): number {
+  let componentIds = Array.from({ length: CARD_COUNT }, (_, cardId) => cardId);
+  const cardCounts = componentIds.map(() => 1);
+  for (const { cardIds } of new Set(combos)) {
+    const [keptId, mergedId] = cardIds.map((cardId) => componentIds[cardId]);
+    if (cardIds.length === 1) {
+      // A single card has a kicker of its own.
+      cardCounts[keptId]++;
+    } else if (keptId !== mergedId) {
+      componentIds = componentIds.map((id) => (id === mergedId ? keptId : id));
+      cardCounts[keptId] += cardCounts[mergedId];
+      cardCounts[mergedId] = 0;
+    }
+  }
+  return sumValues(cardCounts.map((cardCount) => Math.floor(cardCount / HOLE_CARD_COUNT)));
 }
 
 function hasConflict(conflicts: readonly Conflict[], lowMask: number, highMask: number): boolean {
@@ -36,15 +78,16 @@ function hasConflict(conflicts: readonly Conflict[], lowMask: number, highMask: 
  * backtracking. A failed branch returns the cards that caused the failure, and branches that use
  * the same cards are skipped: six seats that each need an ace fail once per ace, not per kicker.
  */
-export function hasJointDeal(combosBySeat: readonly (readonly CardSet[])[]): boolean {
+function hasDisjointCombos(combosBySeat: CombosBySeat): boolean {
+  if (getDisjointComboBound(combosBySeat.flat()) < combosBySeat.length) return false;
   const seats = [...combosBySeat].sort((left, right) => left.length - right.length);
   const blockersBySeat: CardSet[][] = [];
-  const conflictsByUsedCards = new Map<number, Conflict>();
+  const conflictsBySeat = seats.map(() => new Map<number, Conflict>());
 
   function findConflict(seatIndex: number, usedLow: number, usedHigh: number): Conflict | null {
     if (seatIndex === seats.length) return null;
     const key = usedHigh * MASK_RANGE + usedLow;
-    const knownConflict = conflictsByUsedCards.get(key);
+    const knownConflict = conflictsBySeat[seatIndex].get(key);
     if (knownConflict) return knownConflict;
 
     const combos = seats[seatIndex];
@@ -73,9 +116,32 @@ export function hasJointDeal(combosBySeat: readonly (readonly CardSet[])[]): boo
       highMask |= blocker.highMask & usedHigh;
     });
     const conflict = { lowMask, highMask };
-    conflictsByUsedCards.set(key, conflict);
+    conflictsBySeat[seatIndex].set(key, conflict);
     return conflict;
   }
 
   return findConflict(0, 0, 0) === null;
+}
+
+function reduceCombos(combosBySeat: CombosBySeat): CombosBySeat {
+  const otherCardCount = HOLE_CARD_COUNT * (combosBySeat.length - 1);
+  return combosBySeat.map((combos) => removeSpareKickers(combos, otherCardCount));
+}
+
+export function hasJointDeal(combosBySeat: CombosBySeat): boolean {
+  return hasDisjointCombos(reduceCombos(combosBySeat));
+}
+
+/** A minimal set of seat indices that have no joint deal. Empty if all the seats have one. */
+export function findConflictingSeats(combosBySeat: CombosBySeat): number[] {
+  const seats = reduceCombos(combosBySeat);
+  if (hasDisjointCombos(seats)) return [];
+  let seatIndices = seats.map((_, seatIndex) => seatIndex);
+  for (let candidate = seats.length - 1; candidate >= 0; candidate--) {
+    const otherIndices = seatIndices.filter((seatIndex) => seatIndex !== candidate);
+    if (!hasDisjointCombos(otherIndices.map((seatIndex) => seats[seatIndex]))) {
+      seatIndices = otherIndices;
+    }
+  }
+  return seatIndices;
 }

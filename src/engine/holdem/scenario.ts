@@ -2,11 +2,11 @@ import type { SuitedCard } from '../cards/card';
 import { buildDeck } from '../cards/deck';
 import type { EquityInput, HoldemDeal, Seat } from './equity';
 import {
-  createCardSet,
   EMPTY_CARD_SET,
   encodeCards,
   getCardId,
   getCardPair,
+  getSingleCard,
   hasOverlap,
   listCardPairs,
   type CardSet,
@@ -29,8 +29,12 @@ export interface Scenario {
   readonly combosBySeat: readonly (readonly CardSet[])[];
 }
 
+export function countRangeSeats(deal: HoldemDeal): number {
+  return deal.seats.filter((seat) => seat.cards === null).length;
+}
+
 export function hasOnlyKnownHands(deal: HoldemDeal): boolean {
-  return deal.seats.every((seat) => seat.cards !== null);
+  return countRangeSeats(deal) === 0;
 }
 
 export function listUnseenCards({ seats, board, dead, variant }: EquityInput): SuitedCard[] {
@@ -76,5 +80,5 @@ export function countSeatCombos(input: EquityInput): number[] {
 /** Lists every set of `size` cards of `cardIds`, for a `size` of 0, 1 or 2. */
 export function listRunouts(cardIds: readonly number[], size: number): CardSet[] {
   if (size === 0) return [EMPTY_CARD_SET];
-  return size === 1 ? cardIds.map((cardId) => createCardSet([cardId])) : listCardPairs(cardIds);
+  return size === 1 ? cardIds.map(getSingleCard) : listCardPairs(cardIds);
 }

@@ -2,10 +2,11 @@ import { formatCardCode, type SuitedCard } from '../cards/card';
 import { isRankInDeck } from '../cards/deck';
 import { describeCard } from '../text/cardLabels';
 import { MAX_SEATS, MIN_SEATS, type EquityInput, type Seat } from './equity';
-import { hasJointDeal } from './jointDeal';
+import { findConflictingSeats } from './jointDeal';
 import { isHandCode } from './ranges/handCodes';
 import {
   buildScenario,
+  countRangeSeats,
   FLOP_SIZE,
   FULL_BOARD_SIZE,
   HOLE_CARD_COUNT,
@@ -109,30 +110,17 @@ function findSeatProblems(seat: Seat, seatIndex: number, scenario: Scenario): In
   return hasCombos ? [] : reportProblem('noValidCombos', 'Range has no valid combos');
 }
 
-/** Removes every seat without which there is still no deal. At least two seats remain. */
-function findConflictingSeats({ combosBySeat }: Scenario): number[] {
-  let seatIndices = combosBySeat.map((_, seatIndex) => seatIndex);
-  for (let candidate = seatIndices.length - 1; candidate >= 0; candidate--) {
-    const otherIndices = seatIndices.filter((seatIndex) => seatIndex !== candidate);
-    if (!hasJointDeal(otherIndices.map((seatIndex) => combosBySeat[seatIndex]))) {
-      seatIndices = otherIndices;
-    }
-  }
-  return seatIndices;
-}
-
 function findDealProblems(input: EquityInput, scenario: Scenario): InputProblem[] {
-  const rangeCount = input.seats.filter((seat) => seat.cards === null).length;
-  const neededCount = rangeCount * HOLE_CARD_COUNT + scenario.runoutSize;
+  const neededCount = countRangeSeats(input) * HOLE_CARD_COUNT + scenario.runoutSize;
   const missingCount = neededCount - scenario.unseen.cardIds.length;
   if (missingCount > 0) {
     const deadCards = missingCount === 1 ? '1 dead card' : `${missingCount} dead cards`;
     const message = `Too few cards are left to finish the deal. Remove ${deadCards}`;
     return [createProblem('notEnoughCards', message, [{ area: 'dead' }])];
   }
-  if (hasJointDeal(scenario.combosBySeat)) return [];
+  const seatIndices = findConflictingSeats(scenario.combosBySeat);
+  if (seatIndices.length === 0) return [];
 
-  const seatIndices = findConflictingSeats(scenario);
   const numbers = seatIndices.map((seatIndex) => seatIndex + 1);
   const seatList = `${numbers.slice(0, -1).join(', ')} and ${numbers[numbers.length - 1]}`;
   const message = `Seats ${seatList} cannot be dealt together: their ranges need the same cards`;

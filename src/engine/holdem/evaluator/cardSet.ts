@@ -24,6 +24,7 @@ export interface CardSet {
   readonly cardIds: readonly number[];
 }
 
+const singleCards: CardSet[] = [];
 const cardPairs = new Map<number, CardSet>();
 
 export function getCardId(card: SuitedCard): number {
@@ -68,6 +69,10 @@ export const EMPTY_CARD_SET = createCardSet([]);
 
 export function encodeCards(cards: readonly SuitedCard[]): CardSet {
   return createCardSet(cards.map(getCardId));
+}
+
+export function getSingleCard(cardId: number): CardSet {
+  return (singleCards[cardId] ??= createCardSet([cardId]));
 }
 
 /** Returns the same object for the same two cards, in either order. */

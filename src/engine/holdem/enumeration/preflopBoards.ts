@@ -1,13 +1,15 @@
 import type { Task } from '@/engine/tasks/task';
 
+import { MAX_SEATS } from '../equity';
 import { getSuitIndex, SUIT_COUNT } from '../evaluator/cardSet';
 import { getEvaluator, NO_FLUSH_SUIT } from '../evaluator/evaluator';
 import { CATEGORY_SHIFT, HAND_CATEGORIES } from '../evaluator/handScore';
 import { FULL_BOARD_SIZE } from '../scenario';
-import type { Tally } from '../tally';
+import type { Tally, TallySeat } from '../tally';
 import { listRankMultisets } from './rankMultisets';
 
 const MULTISETS_PER_BATCH = 400;
+const CATEGORY_COUNT = HAND_CATEGORIES.length;
 
 /**
  * Boards whose flushes have the same outcome: the same seats make one, of the same category, and
@@ -20,19 +22,23 @@ interface FlushClass {
   readonly boardCounts: Uint16Array;
 }
 
-function getFlushOutcome({ seats }: Tally, suitIndex: number, boardRanks: number): number {
-  const { flushScores } = getEvaluator();
+function getFlushOutcome(
+  firstSeat: TallySeat,
+  flushScores: Uint16Array,
+  suitIndex: number,
+  boardRanks: number,
+): number {
   let categories = 0;
   let bestScore = 0;
   let winners = 0;
-  for (const { cards, winnerBit } of seats) {
-    const score = flushScores[boardRanks + cards.ranksBySuit[suitIndex]];
-    categories = categories * HAND_CATEGORIES.length + (score >> CATEGORY_SHIFT);
+  for (let seat: TallySeat | undefined = firstSeat; seat !== undefined; seat = seat.next) {
+    const score = flushScores[boardRanks + seat.cards.ranksBySuit[suitIndex]];
+    categories = categories * CATEGORY_COUNT + (score >> CATEGORY_SHIFT);
     if (score < bestScore) continue;
-    winners = score > bestScore ? winnerBit : winners + winnerBit;
+    winners = score > bestScore ? seat.winnerBit : winners + seat.winnerBit;
     bestScore = score;
   }
-  return (categories << seats.length) + winners;
+  return (categories << MAX_SEATS) + winners;
 }
 
 /**
@@ -41,16 +47,18 @@ function getFlushOutcome({ seats }: Tally, suitIndex: number, boardRanks: number
  */
 export function* enumeratePreflopBoards(tally: Tally, cardIds: readonly number[]): Task<void> {
   const { recordShowdown } = tally;
-  const { rankScores, rowOffsets, columns } = getEvaluator();
-  const boards = listRankMultisets(cardIds, FULL_BOARD_SIZE);
+  const [firstSeat] = tally.seats;
+  const { flushScores, rankScores, rowOffsets, columns } = getEvaluator();
+  const boards = listRankMultisets(cardIds, FULL_BOARD_SIZE)[FULL_BOARD_SIZE];
   const boardIndices = new Uint16Array(rankScores.length);
   boards.forEach(({ lowKey, highKey }, index) => {
     boardIndices[rowOffsets[lowKey] + columns[highKey]] = index;
   });
+  const flushCounts = new Uint16Array(boards.length);
   const classesByOutcome = new Map<number, FlushClass>();
 
   function getFlushClass(suitIndex: number, ranks: number): FlushClass {
-    const outcome = getFlushOutcome(tally, suitIndex, ranks);
+    const outcome = getFlushOutcome(firstSeat, flushScores, suitIndex, ranks);
     let flushClass = classesByOutcome.get(outcome);
     if (flushClass === undefined) {
       flushClass = { suitIndex, ranks, boardCounts: new Uint16Array(boards.length) };
@@ -64,9 +72,10 @@ export function* enumeratePreflopBoards(tally: Tally, cardIds: readonly number[]
     const suitedIds = cardIds.filter(isSuited);
     const offsuitIds = cardIds.filter((cardId) => !isSuited(cardId));
     const heldCounts = tally.seats.map(({ cards }) => cards.cardIds.filter(isSuited).length);
-    for (let offsuitCount = Math.max(...heldCounts); offsuitCount >= 0; offsuitCount--) {
-      const offsuitParts = listRankMultisets(offsuitIds, offsuitCount);
-      const suitedParts = listRankMultisets(suitedIds, FULL_BOARD_SIZE - offsuitCount);
+    const suitedPartsBySize = listRankMultisets(suitedIds, FULL_BOARD_SIZE);
+    const offsuitPartsBySize = listRankMultisets(offsuitIds, Math.max(...heldCounts));
+    for (const [offsuitCount, offsuitParts] of offsuitPartsBySize.entries()) {
+      const suitedParts = suitedPartsBySize[FULL_BOARD_SIZE - offsuitCount];
       for (const { lowKey, highKey, ranks } of suitedParts) {
         const { boardCounts } = getFlushClass(suitIndex, ranks);
         for (const offsuit of offsuitParts) {
@@ -79,17 +88,18 @@ export function* enumeratePreflopBoards(tally: Tally, cardIds: readonly number[]
   }
 
   function recordBoards(start: number, end: number): void {
-    const flushClasses = [...classesByOutcome.values()];
+    for (const { suitIndex, ranks, boardCounts } of classesByOutcome.values()) {
+      for (let index = start; index < end; index++) {
+        const boardCount = boardCounts[index];
+        if (boardCount === 0) continue;
+        const { lowKey, highKey } = boards[index];
+        recordShowdown(lowKey, highKey, suitIndex, ranks, boardCount);
+        flushCounts[index] += boardCount;
+      }
+    }
     for (let index = start; index < end; index++) {
       const { lowKey, highKey, weight } = boards[index];
-      let noFlushCount = weight;
-      for (const flushClass of flushClasses) {
-        const boardCount = flushClass.boardCounts[index];
-        if (boardCount === 0) continue;
-        recordShowdown(lowKey, highKey, flushClass.suitIndex, flushClass.ranks, boardCount);
-        noFlushCount -= boardCount;
-      }
-      recordShowdown(lowKey, highKey, NO_FLUSH_SUIT, 0, noFlushCount);
+      recordShowdown(lowKey, highKey, NO_FLUSH_SUIT, 0, weight - flushCounts[index]);
     }
   }
 

@@ -10,14 +10,14 @@ export interface RankMultiset {
   readonly weight: number;
 }
 
-/** Lists the sets of `size` cards of `cardIds`, with suits disregarded. */
-export function listRankMultisets(cardIds: readonly number[], size: number): RankMultiset[] {
-  const multisetsBySize = Array.from({ length: size + 1 }, (): RankMultiset[] => []);
+/** For each size up to `maxSize`, the sets of that many `cardIds`, with suits disregarded. */
+export function listRankMultisets(cardIds: readonly number[], maxSize: number): RankMultiset[][] {
+  const multisetsBySize = Array.from({ length: maxSize + 1 }, (): RankMultiset[] => []);
   multisetsBySize[0].push({ lowKey: 0, highKey: 0, ranks: 0, weight: 1 });
 
   countCardsByRank(cardIds).forEach((supply, rankIndex) => {
     const rankBit = 1 << rankIndex;
-    for (let targetSize = size; targetSize > 0; targetSize--) {
+    for (let targetSize = maxSize; targetSize > 0; targetSize--) {
       const target = multisetsBySize[targetSize];
       for (let copies = Math.min(supply, targetSize); copies > 0; copies--) {
         const lowKey = copies * getLowKey(rankIndex);
@@ -34,5 +34,5 @@ export function listRankMultisets(cardIds: readonly number[], size: number): Ran
       }
     }
   });
-  return multisetsBySize[size];
+  return multisetsBySize;
 }

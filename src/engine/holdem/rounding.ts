@@ -10,14 +10,21 @@ export interface SeatPercentages {
   readonly equityPercent: number;
 }
 
-/** Rounds `fractions` to tenths of a percent that sum to `totalTenths`, by largest remainder. */
-function apportionTenths(fractions: readonly number[], totalTenths: number): number[] {
+/** Rounds `fractions` to tenths of a percent that sum to one pot, by largest remainder. */
+function apportionTenths(fractions: readonly number[]): number[] {
   const tenths = fractions.map((fraction) => Math.floor(fraction * TENTHS_PER_POT));
   const byRemainder = fractions
     .map((fraction, index) => ({ remainder: (fraction * TENTHS_PER_POT) % 1, index }))
     .sort((left, right) => right.remainder - left.remainder || left.index - right.index);
-  for (const { index } of byRemainder.slice(0, totalTenths - sumValues(tenths))) tenths[index]++;
+  for (const { index } of byRemainder.slice(0, TENTHS_PER_POT - sumValues(tenths))) tenths[index]++;
   return tenths;
+}
+
+/** Win takes the rounding error where it can, so that seats with equal ties show equal ties. */
+function roundWinTenths({ win, tie }: SeatEquity, equityTenths: number): number {
+  const preferredTenths = equityTenths - Math.round(tie * TENTHS_PER_POT);
+  const exactTenths = win * TENTHS_PER_POT;
+  return preferredTenths < exactTenths ? Math.floor(exactTenths) : Math.ceil(exactTenths);
 }
 
 /**
@@ -25,15 +32,12 @@ function apportionTenths(fractions: readonly number[], totalTenths: number): num
  * equal seats, the earlier ones take the spare tenths.
  */
 export function roundSeatEquities(perSeat: readonly SeatEquity[]): SeatPercentages[] {
-  const equityTenths = apportionTenths(
-    perSeat.map((seat) => seat.equity),
-    TENTHS_PER_POT,
-  );
-  return perSeat.map(({ win, tie }, seatIndex) => {
-    const [winTenths, tieTenths] = apportionTenths([win, tie], equityTenths[seatIndex]);
+  const equityTenths = apportionTenths(perSeat.map((seat) => seat.equity));
+  return perSeat.map((seat, seatIndex) => {
+    const winTenths = roundWinTenths(seat, equityTenths[seatIndex]);
     return {
       winPercent: winTenths / 10,
-      tiePercent: tieTenths / 10,
+      tiePercent: (equityTenths[seatIndex] - winTenths) / 10,
       equityPercent: equityTenths[seatIndex] / 10,
     };
   });

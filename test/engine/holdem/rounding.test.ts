@@ -49,6 +49,14 @@ test('each shown figure is within 0.1 of the true one', () => {
   });
 });
 
+test('two seats show the same tie', () => {
+  const shown = roundSeatEquities([
+    { win: 0.77762, tie: 0.00653, equity: 0.78415 },
+    { win: 0.20932, tie: 0.00653, equity: 0.21585 },
+  ]);
+  expect(shown.map((seat) => seat.tiePercent)).toEqual([0.7, 0.7]);
+});
+
 test('a six-way split shows 100.0 in all and no wins', () => {
   const shown = roundSeatEquities(Array(6).fill({ win: 0, tie: 1 / 6, equity: 1 / 6 }));
   expect(shown).toEqual(

@@ -48,7 +48,8 @@ function RangePicker({ seatIndex }: RangePickerProps): ReactNode {
 
   function handleUndo(): void {
     discardText();
-    undoHoldem();
+    // Invalid text never reached the range, so discarding it is the whole undo.
+    if (isValid) undoHoldem();
   }
 
   function handleDone(): void {
@@ -93,7 +94,12 @@ function RangePicker({ seatIndex }: RangePickerProps): ReactNode {
         <RangeGrid range={range} variant={variant} onEdit={handleEdit} />
         <TopPercentSlider range={range} variant={variant} onEdit={handleEdit} />
         <XStack marginTop="auto">
-          <ToolButton glyph="rotate-ccw" label="Undo" disabled={!canUndo} onPress={handleUndo} />
+          <ToolButton
+            glyph="rotate-ccw"
+            label="Undo"
+            disabled={!canUndo && isValid}
+            onPress={handleUndo}
+          />
           <ToolButton
             glyph="trash-2"
             label="Clear"

@@ -103,6 +103,12 @@ test.describe("Hold'em calculator", () => {
     await expect(page.getByRole('textbox', { name: 'Seat 1' })).toHaveValue('AsK');
   });
 
+  test('a double tap removes one seat', async ({ page }) => {
+    await pressButtons(page, 'Add seat', 'Add seat');
+    await getButton(page, 'Remove Seat 1').dblclick();
+    await expect(page.getByRole('group', { name: /^Seat \d$/ })).toHaveCount(3);
+  });
+
   test('the Deck Visualizer greys out the dealt cards', async ({ page }) => {
     await pressButtons(page, ...ACES_AND_KINGS, 'Deck');
     await expect(page.getByRole('img', { name: /: used$/ })).toHaveCount(4);
@@ -178,6 +184,13 @@ test.describe('Range Picker', () => {
     await getRangeField(page).fill('TT+, AKs:0.5');
     await pressButtons(page, 'Done');
     await expect(page.getByRole('alert')).toContainText('"AKs:0.5" has a weight');
+  });
+
+  test('Undo takes back unreadable text and keeps the range', async ({ page }) => {
+    await dragByTouch(page, ['AA', 'QQ']);
+    await getRangeField(page).fill('AKs:0.5');
+    await pressButtons(page, 'Undo');
+    await expect(getRangeField(page)).toHaveValue('QQ+');
   });
 
   test('the middle of the slider selects the top half of hands', async ({ page }) => {

@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { getTableRequest } from '@/engine/table/tableRequest';
+
+import { createGame, playUntil } from '../support/tableBuilders';
 import {
   chooseOption,
   expectFigure,
@@ -12,6 +15,7 @@ import {
 } from './support/actions';
 import { readEquities, typeDeal } from './support/equityActions';
 import { expect, test } from './support/fixtures';
+import { openTable, readTurn } from './support/tablePlayer';
 
 const LOW_CARDS = '2 3 4 5 6 2 3 4 5 6 2 3 4 5 6 2 3 4 5 6';
 
@@ -92,5 +96,44 @@ test.describe("Hold'em session", () => {
     await pressButtons(page, 'Save', 'Save to current session', 'Back to the Logger');
     await pressButtons(page, 'Undo', 'Cancel');
     await expectFigure(page, 'Saved hands', '1');
+  });
+});
+
+test.describe("a Hold'em hand in a blackjack session", () => {
+  async function saveHandToCurrentSession(page: Page) {
+    await page.goto('/equity');
+    await typeDeal(page, { 'Seat 1': 'AsAh', 'Seat 2': 'KsKh' });
+    await pressButtons(page, 'Save', 'Save to current session');
+    await expect(page.getByText('Hand saved to the current session')).toBeVisible();
+  }
+
+  test("the Logger's Undo asks before it deletes the hand", async ({ page }) => {
+    await startSession(page);
+    await saveHandToCurrentSession(page);
+    await page.goto('/logger');
+    await pressButtons(page, 'Undo');
+    await expect(page.getByText('Undo the saved hand?')).toBeVisible();
+  });
+
+  test('the practice table plays on after a hand is saved in mid-round', async ({ page }) => {
+    const game = playUntil(createGame(), (table) => getTableRequest(table).kind === 'action');
+    await openTable(page, game);
+    const expected = await readTurn(page);
+    await saveHandToCurrentSession(page);
+    await page.goto('/table');
+    expect(await readTurn(page)).toBe(expected);
+    await pressButtons(page, 'Stand');
+    await expect(getButton(page, 'Deal')).toBeEnabled();
+  });
+
+  test('Review shows a hand saved in the middle of a blackjack hand', async ({ page }) => {
+    await startSession(page);
+    await logHand(page, '10 9 6');
+    await saveHandToCurrentSession(page);
+    await page.goto('/logger');
+    await pressButtons(page, 'Stand', 'End session');
+    await page.waitForURL(/summary/);
+    await page.goto(page.url().replace('summary', 'review'));
+    await expect(page.getByRole('button', { name: /^Open saved hand/ })).toHaveCount(1);
   });
 });

@@ -20,7 +20,7 @@ interface ScrollTargetProps {
   readonly children: ReactNode;
 }
 
-/** Scrolls into view on becoming active. It must be a direct child of the scrolling content. */
+/** Scrolls into view on becoming active. Its parent must start at the top of the content. */
 function ScrollTarget({ isActive, scrollRef, children }: ScrollTargetProps): ReactNode {
   const margin = useWindowDimensions().height * SCROLL_MARGIN_FRACTION;
   const animated = !useIsMotionReduced();

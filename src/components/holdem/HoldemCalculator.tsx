@@ -1,11 +1,13 @@
 import { useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
+import { TapGuard } from '@/components/drills/run/TapGuard';
 import { CalculatorLayout } from '@/components/equity/CalculatorLayout';
 import { VisualizerTool } from '@/components/equity/VisualizerTool';
 import { clearDeal, findEntrySlot } from '@/engine/calculator/holdemDraft';
 import { getRemainingDeck, isEntryPending } from '@/engine/calculator/holdemInput';
 import { resolveMethod } from '@/engine/holdem/methods';
+import { countRangeSeats } from '@/engine/holdem/scenario';
 import { findInputProblems } from '@/engine/holdem/validation';
 import { useFocusedStore } from '@/hooks/useFocusedStore';
 import { useServices } from '@/hooks/useServices';
@@ -16,9 +18,9 @@ import { DealKeypad } from './DealKeypad';
 import { DeckOptions } from './DeckOptions';
 import { EquityBreakdown } from './EquityBreakdown';
 import { EquityStatus } from './EquityStatus';
+import { LoggedCardsPanel } from './LoggedCardsPanel';
 import { MethodRow } from './MethodRow';
 import { SaveHandTool } from './SaveHandTool';
-import { LoggedCardsPanel } from './LoggedCardsPanel';
 import { TypeDealTool } from './TypeDealTool';
 import { useCancellableRun } from './useCancellableRun';
 import { useHoldemInput } from './useHoldemInput';
@@ -56,7 +58,7 @@ export function HoldemCalculator(): ReactNode {
             shoe={getRemainingDeck(input)}
             isExactCards
           />
-          <SaveHandTool input={input} result={result} session={loaded?.session ?? null} />
+          <SaveHandTool input={input} result={result} />
         </>
       }
       canUndo={holdem.past.length > 0}
@@ -64,17 +66,22 @@ export function HoldemCalculator(): ReactNode {
       onClear={() => editHoldem(clearDeal)}
       onToggleKeypad={() => selectSlot(draft.cursor ? null : findEntrySlot(draft))}
     >
-      <DealEditor
-        draft={draft}
-        input={input}
-        errors={errors}
-        result={result}
-        scrollRef={scrollRef}
-      />
-      <MethodRow input={input} method={method} />
-      {loaded && <LoggedCardsPanel loaded={loaded} areLoggedCardsDead={draft.areLoggedCardsDead} />}
-      <EquityBreakdown input={input} report={run.result} />
-      <DeckOptions variant={input.variant} defaultVariant={defaultVariant} />
+      {/* A change to the seats moves another control under the finger. */}
+      <TapGuard resetKey={draft.seats.length + countRangeSeats(draft)}>
+        <DealEditor
+          draft={draft}
+          input={input}
+          errors={errors}
+          result={result}
+          scrollRef={scrollRef}
+        />
+        <MethodRow input={input} method={method} />
+        {loaded && (
+          <LoggedCardsPanel loaded={loaded} areLoggedCardsDead={draft.areLoggedCardsDead} />
+        )}
+        <EquityBreakdown input={input} report={run.result} />
+        <DeckOptions variant={input.variant} defaultVariant={defaultVariant} />
+      </TapGuard>
     </CalculatorLayout>
   );
 }

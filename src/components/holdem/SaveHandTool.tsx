@@ -6,25 +6,20 @@ import { TextField } from '@/components/common/TextField';
 import { ToolButton } from '@/components/common/ToolButton';
 import { CaptionText } from '@/components/common/Typography';
 import type { EquityInput, EquityResult } from '@/engine/holdem/equity';
-import { SESSION_LIMITS, type Session } from '@/engine/session/session';
+import { SESSION_LIMITS } from '@/engine/session/session';
 import { getSessionTitle } from '@/engine/session/summary';
+import { useActiveSession } from '@/hooks/useStores';
 
 import { useSaveHand, type SaveDestination } from './useSaveHand';
 
 interface SaveHandFormProps {
-  /** The active Hold'em session. */
-  readonly session: Session | null;
   readonly initialNote: string;
   onChangeNote(note: string): void;
   onSave(note: string, destination: SaveDestination): void;
 }
 
-function SaveHandForm({
-  session,
-  initialNote,
-  onChangeNote,
-  onSave,
-}: SaveHandFormProps): ReactNode {
+function SaveHandForm({ initialNote, onChangeNote, onSave }: SaveHandFormProps): ReactNode {
+  const session = useActiveSession((state) => state.active?.session);
   const [note, setNote] = useState(initialNote);
 
   function changeNote(text: string): void {
@@ -64,12 +59,12 @@ function SaveHandForm({
   );
 }
 
-interface SaveHandToolProps extends Pick<SaveHandFormProps, 'session'> {
+interface SaveHandToolProps {
   readonly input: EquityInput;
   readonly result: EquityResult | null;
 }
 
-export function SaveHandTool({ input, result, session }: SaveHandToolProps): ReactNode {
+export function SaveHandTool({ input, result }: SaveHandToolProps): ReactNode {
   const saveHand = useSaveHand();
   const [isOpen, setIsOpen] = useState(false);
   const [unsavedNote, setUnsavedNote] = useState('');
@@ -92,12 +87,7 @@ export function SaveHandTool({ input, result, session }: SaveHandToolProps): Rea
     <>
       <ToolButton glyph="bookmark" label="Save" disabled={result === null} onPress={openSheet} />
       <BottomSheet title="Save this hand" isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <SaveHandForm
-          session={session}
-          initialNote={unsavedNote}
-          onChangeNote={setUnsavedNote}
-          onSave={handleSave}
-        />
+        <SaveHandForm initialNote={unsavedNote} onChangeNote={setUnsavedNote} onSave={handleSave} />
       </BottomSheet>
     </>
   );

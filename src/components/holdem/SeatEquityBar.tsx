@@ -44,7 +44,7 @@ export function SeatEquityBar({ name, percentages }: SeatEquityBarProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  figures: { flex: 1, gap: 2, paddingLeft: SPACE.xs },
+  figures: { flex: 1, gap: 2, paddingHorizontal: SPACE.xs },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

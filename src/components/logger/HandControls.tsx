@@ -4,8 +4,10 @@ import { XStack } from 'tamagui';
 import { Button } from '@/components/common/Button';
 import { useActiveSession } from '@/hooks/useStores';
 
+import { useStepUndo } from './useStepUndo';
+
 export function UndoButton(): ReactNode {
-  const undoStep = useActiveSession((state) => state.undoStep);
+  const undoStep = useStepUndo();
   const canUndo = useActiveSession((state) => Boolean(state.active?.state.stepCount));
   return (
     <Button

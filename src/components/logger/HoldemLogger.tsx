@@ -19,24 +19,13 @@ import { DeckToolButton } from './DeckToolButton';
 import { LoggerKeypad } from './LoggerKeypad';
 import { RecentCards } from './RecentCards';
 import { useCardLogging } from './useCardLogging';
+import { useStepUndo } from './useStepUndo';
 
 export function HoldemLogger({ active }: { readonly active: LoadedSession }): ReactNode {
   const { session, state } = active;
-  const { activeSession, calculator, overlays } = useStores();
+  const { calculator } = useStores();
   const { logCard, shuffleShoe } = useCardLogging();
-
-  function undoLastStep(): void {
-    const { active: current, undoStep } = activeSession.getState();
-    if (current?.session.steps.at(-1)?.kind !== 'holdemHand') {
-      undoStep();
-      return;
-    }
-    overlays.getState().showDialog({
-      title: 'Undo the saved hand?',
-      message: 'Your last step was to save a hand. Undoing it deletes that hand and its note.',
-      choices: [{ label: 'Delete hand', variant: 'danger', onPress: undoStep }],
-    });
-  }
+  const undoLastStep = useStepUndo();
 
   function openCalculator(): void {
     const { setOptions, editHoldem } = calculator.getState();

@@ -4,7 +4,13 @@ import { layOutFelt } from '@/components/table/feltLayout';
 import { INDEX_SIZE, type Box, type HandLayout } from '@/components/table/handLayout';
 
 const TOLERANCE = 0.01;
-const TALL_PHONE_OPTIONS = { width: 348, height: 550, labelHeight: 20, hasTags: true };
+const TALL_PHONE_OPTIONS = {
+  width: 348,
+  height: 550,
+  labelHeight: 20,
+  noticeHeight: 44,
+  hasTags: true,
+};
 
 const feltArbitrary = fc.record({
   dealerCardCount: fc.integer({ min: 0, max: 10 }),
@@ -13,6 +19,7 @@ const feltArbitrary = fc.record({
     width: fc.integer({ min: 270, max: 520 }),
     height: fc.integer({ min: 256, max: 900 }),
     labelHeight: fc.constant(20),
+    noticeHeight: fc.constant(44),
     hasTags: fc.boolean(),
   }),
 });
@@ -85,4 +92,13 @@ test('a split at three spots on a short phone leaves the dealer unchanged', () =
   const options = { ...TALL_PHONE_OPTIONS, width: 318, height: 356 };
   const expected = layOutFelt(2, [2, 2, 2], options).dealer;
   expect(layOutFelt(2, [2, 1, 2, 2], options).dealer).toEqual(expected);
+});
+
+test('a notice with wrapped text fits between the dealer and the spots', () => {
+  const { dealer, hands } = layOutFelt(2, [2], {
+    ...TALL_PHONE_OPTIONS,
+    height: 340,
+    noticeHeight: 110,
+  });
+  expect(hands[0].frame.y - (dealer.frame.y + dealer.frame.height)).toBeGreaterThan(110);
 });

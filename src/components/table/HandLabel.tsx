@@ -43,7 +43,7 @@ export function HandLabel({ hand, height, isHighlighted, isFramed }: HandLabelPr
         <View
           style={[
             styles.pill,
-            { height, paddingHorizontal: isWide ? SPACE.md : SPACE.xs },
+            { minHeight: height, paddingHorizontal: isWide ? SPACE.md : SPACE.xs },
             isHighlighted && styles.highlighted,
           ]}
         >

@@ -5,14 +5,14 @@ import type { BlackjackRules } from '@/engine/blackjack/rules';
 import type { Round } from '@/engine/table/round';
 import type { PeekResult } from '@/engine/table/tableView';
 import { useFontScale } from '@/hooks/useFontScale';
-import { SPACE } from '@/theme/metrics';
+import { SIZE, SPACE } from '@/theme/metrics';
 
 import { FeltCards, type PositionedHand } from './FeltCards';
 import { getDealerFeltHand, listPlayerFeltHands } from './feltHands';
-import { getMinFeltHeight, layOutFelt } from './feltLayout';
+import { getMinFeltHeight, layOutFelt, type FeltOptions } from './feltLayout';
 import { FeltLettering } from './FeltLettering';
 import { HandLabel } from './HandLabel';
-import type { Box, LayoutOptions, Size } from './handLayout';
+import type { Box, Size } from './handLayout';
 
 const LABEL_HEIGHT = 20;
 /** The centres of the tray and the shoe, from the top corners of the play area. */
@@ -33,7 +33,7 @@ interface PlayAreaProps {
 function layOutRound(
   round: Round,
   peekResult: PeekResult | null,
-  options: LayoutOptions,
+  options: FeltOptions,
   fields: Pick<PositionedHand, 'roundNumber' | 'isDiscarded'>,
 ): { band: Box; hands: PositionedHand[] } {
   const dealerHand = getDealerFeltHand(round, peekResult);
@@ -49,7 +49,7 @@ function layOutRound(
   };
 }
 
-function SizedPlayArea(props: PlayAreaProps & LayoutOptions): ReactNode {
+function SizedPlayArea(props: PlayAreaProps & FeltOptions): ReactNode {
   const { rules, round, roundNumber, discardedRound, hasTags, isDealing, notice, width } = props;
   const { band, hands } = layOutRound(round, props.peekResult, props, {
     roundNumber,
@@ -89,8 +89,19 @@ function SizedPlayArea(props: PlayAreaProps & LayoutOptions): ReactNode {
 /** The dealer's hand above the spots, scaled to the space available. */
 export function PlayArea(props: PlayAreaProps): ReactNode {
   const [size, setSize] = useState<Size | null>(null);
+  const [noticeHeight, setNoticeHeight] = useState<number>(SIZE.touch);
   const labelHeight = LABEL_HEIGHT * Math.max(useFontScale(), 1);
-  const minHeight = getMinFeltHeight(props.round.spots.flat().length, labelHeight);
+  const minHeight = getMinFeltHeight(props.round.spots.flat().length, labelHeight, noticeHeight);
+  const measuredNotice = props.notice && (
+    <View
+      style={styles.notice}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setNoticeHeight(Math.max(layout.height, SIZE.touch))
+      }
+    >
+      {props.notice}
+    </View>
+  );
 
   return (
     <View
@@ -102,11 +113,21 @@ export function PlayArea(props: PlayAreaProps): ReactNode {
         if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
       }}
     >
-      {size && <SizedPlayArea {...props} {...size} labelHeight={labelHeight} />}
+      {size && (
+        <SizedPlayArea
+          {...props}
+          {...size}
+          labelHeight={labelHeight}
+          notice={measuredNotice}
+          noticeHeight={noticeHeight}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   band: { position: 'absolute', left: 0, right: 0, alignItems: 'center', justifyContent: 'center' },
+  // Absolute, so that the band's current height does not limit the measurement.
+  notice: { position: 'absolute', left: 0, right: 0, alignItems: 'center' },
 });

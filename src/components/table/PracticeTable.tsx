@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { CountPad } from '@/components/blackjack/CountPad';
 import { HandCheckSheet } from '@/components/blackjack/HandCheckSheet';
@@ -27,18 +28,27 @@ interface PracticeTableProps {
 export function PracticeTable({ active, config }: PracticeTableProps): ReactNode {
   const preset = active.session.presetSnapshot;
   const { helpLevel } = config;
-  const { view, isDealing, acceptsInput, showAllSteps } = useTablePlayback(active, config);
+  const { view, isDealing, acceptsInput, lockInput, showAllSteps } = useTablePlayback(
+    active,
+    config,
+  );
   const request = isDealing ? null : getTableRequest(view.table);
   const { hint, requestHint, playStep, playChoice } = useTableInput(view, request);
   const [openSheet, setOpenSheet] = useState<'check' | 'count' | 'recap' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
 
   const { event, state } = view;
   const wrongCheck = event?.kind === 'countCheck' && !event.check.isCorrect ? event.check : null;
   const hasNoticeDetails = !hint && (event?.kind === 'hand' || wrongCheck !== null);
 
+  function closeSheet(): void {
+    setOpenSheet(null);
+    // The second tap of a double tap would reach the control under the sheet.
+    lockInput();
+  }
+
   function continuePlay(): void {
     setOpenSheet(request?.kind === 'countCheck' ? 'count' : null);
+    if (request?.kind === 'countCheck') lockInput();
     if (request?.kind === 'deal') playStep(HAND_START_STEP);
     if (request?.kind === 'shuffle') playStep(FULL_SHUFFLE_STEP);
   }
@@ -69,6 +79,7 @@ export function PracticeTable({ active, config }: PracticeTableProps): ReactNode
             shoe={state}
             canHint={isChoiceRequest(request)}
             canCheck={state.hands.length > 0}
+            onCloseSheet={lockInput}
             onHint={requestHint}
             onCheck={() => setOpenSheet('check')}
           />
@@ -97,7 +108,10 @@ export function PracticeTable({ active, config }: PracticeTableProps): ReactNode
         onClose={closeSheet}
       />
       <BottomSheet title="Running count?" isOpen={openSheet === 'count'} onClose={closeSheet}>
-        <CountPad onSubmit={submitCount} />
+        {/* The keys slide past the second tap of a double tap on "Enter count". */}
+        <View style={!acceptsInput && styles.locked}>
+          <CountPad onSubmit={submitCount} />
+        </View>
       </BottomSheet>
       {wrongCheck && helpLevel === 'coached' && (
         <CountRecapSheet
@@ -111,3 +125,5 @@ export function PracticeTable({ active, config }: PracticeTableProps): ReactNode
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ locked: { pointerEvents: 'box-only' } });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CountFigures } from '@/components/blackjack/CountFigures';
 import { DiscardTray } from '@/components/cards/DiscardTray';
@@ -9,17 +9,21 @@ import { sumRankCounts } from '@/engine/shoe/shoe';
 import { getCutCardIndex, isCutCardReached } from '@/engine/table/tableRequest';
 import { countUndealtCards } from '@/engine/table/tableState';
 import { countDiscards, type TableView } from '@/engine/table/tableView';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import { ShoeStack } from './ShoeStack';
 
 const CORNER_WIDTH = 40;
 const MAX_STRIP_WIDTH = 216;
+/** Above this, three figures wrap onto a second line and take height from the cards. */
+const MAX_THREE_FIGURE_FONT_SCALE = 1.3;
 
 /** The discard tray and the shoe in the corners of the felt, with the count between them. */
 export function ShoeRow({ view }: { readonly view: TableView }): ReactNode {
   const { table, state } = view;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const shoeSize = table.setup.cards.length;
+  const isCountHidden = table.setup.helpLevel !== 'guided';
   return (
     <View style={styles.row}>
       <DiscardTray
@@ -34,12 +38,18 @@ export function ShoeRow({ view }: { readonly view: TableView }): ReactNode {
         borderColor="$goldFaint"
         backgroundColor="$shade"
       >
-        <CountFigures shoe={state} isCountHidden={table.setup.helpLevel !== 'guided'} />
-        <Figure
-          label="Decks"
-          spokenLabel="Decks left"
-          value={getDecksRemaining(sumRankCounts(state.unseen)).toFixed(2)}
-        />
+        {isCountHidden ? (
+          <Figure label="Running" spokenLabel="Running count" value={null} />
+        ) : (
+          <CountFigures shoe={state} isCountHidden={false} />
+        )}
+        {(isCountHidden || fontScale <= MAX_THREE_FIGURE_FONT_SCALE) && (
+          <Figure
+            label="Decks"
+            spokenLabel="Decks left"
+            value={getDecksRemaining(sumRankCounts(state.unseen)).toFixed(2)}
+          />
+        )}
       </FigureStrip>
       <View style={styles.shoe}>
         <ShoeStack

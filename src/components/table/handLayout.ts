@@ -53,7 +53,7 @@ export interface LayoutOptions extends Size {
 /** The cards of a hand, relative to their bounding box. */
 interface Arrangement extends Size, Omit<HandLayout, 'frame'> {}
 
-export function clampValue(value: number, min: number, max: number): number {
+function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 

@@ -46,9 +46,8 @@ function getVerdictNotice(hand: Hand): Notice {
   if (evLoss === null) parts.push('estimated');
   if (evLoss) parts.push(`EV ${evLoss > 0 ? 'lost' : 'gained'} ${formatEvMagnitude(evLoss)}`);
   if (isHinted) parts.push('hinted');
-  const source = hand.kind === 'insurance' ? 'Best' : 'Chart';
-  const correction =
-    verdict === 'error' ? `. ${source} action: ${CHOICE_LABELS[correctAction]}` : '';
+  const source = hand.kind === 'insurance' ? 'Best' : 'Chart action';
+  const correction = verdict === 'error' ? `. ${source}: ${CHOICE_LABELS[correctAction]}` : '';
   return {
     ...VERDICT_STYLES[verdict],
     title: VERDICT_LABELS[verdict] + correction,

@@ -20,8 +20,9 @@ interface TablePlayback {
   readonly view: TableView;
   /** Some stored steps are not shown yet. */
   readonly isDealing: boolean;
-  /** False while dealing, and briefly after a play or a skip, so that a double tap acts once. */
+  /** False while dealing, and briefly after a play or `lockInput`, so that a double tap acts once. */
   readonly acceptsInput: boolean;
+  lockInput(): void;
   showAllSteps(): void;
 }
 
@@ -50,9 +51,9 @@ export function useTablePlayback(active: LoadedSession, config: TableConfig): Ta
   const { steps } = active.session;
   const intervalMs = CARD_INTERVALS_MS[config.pace];
   const [storedView, setStoredView] = useState(() => createTableView(active, config));
-  const [skipCount, setSkipCount] = useState(0);
-  // Increases with every play and every skip.
-  const inputVersion = steps.length + skipCount;
+  const [lockCount, setLockCount] = useState(0);
+  // Increases with every play and every call of lockInput.
+  const inputVersion = steps.length + lockCount;
   const [unlockedVersion, setUnlockedVersion] = useState(inputVersion);
 
   const view = showStepsWhile(
@@ -75,15 +76,20 @@ export function useTablePlayback(active: LoadedSession, config: TableConfig): Ta
     return () => clearTimeout(timer);
   }, [inputVersion]);
 
+  function lockInput(): void {
+    setLockCount((count) => count + 1);
+  }
+
   function showAllSteps(): void {
     setStoredView(showStepsWhile(view, steps, () => true));
-    setSkipCount(skipCount + 1);
+    lockInput();
   }
 
   return {
     view,
     isDealing,
     acceptsInput: !isDealing && unlockedVersion === inputVersion,
+    lockInput,
     showAllSteps,
   };
 }

@@ -77,9 +77,10 @@ export function HandSlots({ hand, recipient, onSelectRecipient }: HandSlotsProps
   const owner = playerHands.length > 1 ? `Hand ${handIndex + 1} of ${playerHands.length}` : 'You';
   const awaitsCard = listOpenRecipients(hand).includes('player');
   const regularWidth = useIsTallWindow() ? 62 : 50;
-  const cardWidth = useIsShortWindow() ? 30 : regularWidth;
+  const isShort = useIsShortWindow();
+  const cardWidth = isShort ? 30 : regularWidth;
   // A longer hand shrinks to about the width of two cards, and then wraps.
-  const slotCardCount = Math.min(Math.max(cards.length + Number(awaitsCard), 2), 5);
+  const slotCardCount = Math.min(Math.max(cards.length + Number(awaitsCard), 2), isShort ? 5 : 4);
 
   function getSelectionProps(slot: CardRecipient): Pick<HandSlotProps, 'isSelected' | 'onPress'> {
     return { isSelected: recipient === slot, onPress: () => onSelectRecipient(slot) };
@@ -91,7 +92,7 @@ export function HandSlots({ hand, recipient, onSelectRecipient }: HandSlotsProps
         <HandSlot
           label={cards.length >= 2 ? `${owner} · ${describeHandTotal(cards)}` : owner}
           cards={cards}
-          cardWidth={Math.min(cardWidth, (2.3 * regularWidth) / slotCardCount)}
+          cardWidth={Math.min(cardWidth, (2.2 * regularWidth) / slotCardCount)}
           hasPlaceholder={awaitsCard}
           isWide
           {...getSelectionProps('player')}

@@ -19,6 +19,7 @@ const tableConfigSchema = z.object({
   spotCount: z.number().int().min(1).max(MAX_SPOT_COUNT),
   helpLevel: z.enum(HELP_LEVELS),
   pace: z.enum(DEALING_PACES),
+  hintedStepCount: z.number().int().min(0).optional(),
 });
 
 /** Empty and false fields are omitted. The id is in the storage key. */

@@ -18,3 +18,6 @@ export const LINE_HEIGHT = { xs: 16, sm: 20, md: 22, lg: 24, xl: 28, xxl: 36, xx
 export const MAX_FONT_SCALE = 1.5;
 
 export const MOTION = { pressScale: 0.96, pressOpacity: 0.7, pressMs: 150, sheetMs: 220 } as const;
+
+/** iOS and Android treat two taps within this time as a double tap. */
+export const DOUBLE_TAP_MS = 300;

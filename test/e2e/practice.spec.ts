@@ -186,6 +186,20 @@ test('a double tap on "Start session" logs no card', async ({ page }) => {
   await expectFigure(page, 'Cards seen', '0');
 });
 
+test('a double tap on Check leaves its sheet open', async ({ page }) => {
+  await startSession(page);
+  await logHand(page, '6 5 6', 'Stand');
+  await getButton(page, 'Check').dblclick({ delay: 40 });
+  await expect(page.getByText('Chart action: Double')).toBeInViewport();
+});
+
+test('a double tap on Done does not open the tab beneath it', async ({ page }) => {
+  await startSession(page);
+  await pressButtons(page, 'End session');
+  await getButton(page, 'Done').dblclick({ delay: 40 });
+  await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Practice');
+});
+
 test('a typed suit does not choose an action in exact-card mode', async ({ page }) => {
   await page.goto('/setup');
   await page.getByRole('switch', { name: 'Exact cards' }).click();

@@ -187,3 +187,12 @@ test('the table has no accessibility violations', async ({ page }) => {
   const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
   expect(violations).toEqual([]);
 });
+
+test('a hinted play is left out of accuracy after a reload', async ({ page }) => {
+  await openTable(page, createGame({ seed: LOW_HAND_SEED }));
+  await pressButtons(page, 'Deal', 'Hint');
+  await page.reload();
+  await pressButtons(page, 'Hit', 'End session');
+  await expectFigure(page, 'Hands', '1');
+  await expectFigure(page, 'Accuracy', '–');
+});

@@ -7,7 +7,7 @@ import { StrongText } from '@/components/common/Typography';
 import { ACTIONS, type Action } from '@/engine/blackjack/actions';
 import { CHOICE_LABELS } from '@/engine/text/blackjackLabels';
 import { useKeyPress } from '@/hooks/useKeyPress';
-import { RADIUS, SIZE, SPACE } from '@/theme/metrics';
+import { RADIUS, SIZE } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
 /** The letters of the strategy chart. */
@@ -80,11 +80,11 @@ const styles = StyleSheet.create({
   row: { flexWrap: 'wrap' },
   button: {
     flexGrow: 1,
-    minWidth: SIZE.touch,
+    minWidth: SIZE.button,
     minHeight: SIZE.touch,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.xs,
+    paddingHorizontal: 2,
     borderRadius: RADIUS.md,
     borderWidth: 1,
   },

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { YStack } from 'tamagui';
 
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { SPACE } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
@@ -26,6 +27,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { isTab, isDense } = header;
+  useDoubleTapGuard();
 
   return (
     // Android draws edge to edge, so it needs the keyboard padding as iOS does.

@@ -9,7 +9,6 @@ import type { LoadedSession } from '@/engine/session/sessionState';
 import { ResultsScreen } from './results/ResultsScreen';
 import { AdvanceButton } from './run/AdvanceButton';
 import { RunProvider } from './run/RunProvider';
-import { TapGuard } from './run/TapGuard';
 import { SetupBanner } from './SetupBanner';
 
 interface DrillFlowProps {
@@ -64,14 +63,12 @@ export function DrillFlow({
     <Screen
       title={DRILL_NAMES[kind]}
       footer={
-        <TapGuard>
-          <AdvanceButton
-            label="Start"
-            glyph="play"
-            disabled={isStartDisabled}
-            onPress={() => setPhase('running')}
-          />
-        </TapGuard>
+        <AdvanceButton
+          label="Start"
+          glyph="play"
+          disabled={isStartDisabled}
+          onPress={() => setPhase('running')}
+        />
       }
     >
       <SetupBanner kind={kind} />

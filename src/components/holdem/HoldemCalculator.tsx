@@ -1,7 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { TapGuard } from '@/components/drills/run/TapGuard';
 import { CalculatorLayout } from '@/components/equity/CalculatorLayout';
 import { VisualizerTool } from '@/components/equity/VisualizerTool';
 import { clearDeal, findEntrySlot } from '@/engine/calculator/holdemDraft';
@@ -9,6 +8,7 @@ import { getRemainingDeck, isEntryPending } from '@/engine/calculator/holdemInpu
 import { resolveMethod } from '@/engine/holdem/methods';
 import { countRangeSeats } from '@/engine/holdem/scenario';
 import { findInputProblems } from '@/engine/holdem/validation';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useFocusedStore } from '@/hooks/useFocusedStore';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
@@ -43,6 +43,9 @@ export function HoldemCalculator(): ReactNode {
   );
   const result = run.result?.result ?? null;
 
+  // A change to the seats moves another control under the finger.
+  useDoubleTapGuard(draft.seats.length + countRangeSeats(draft));
+
   return (
     <CalculatorLayout
       scrollRef={scrollRef}
@@ -66,22 +69,17 @@ export function HoldemCalculator(): ReactNode {
       onClear={() => editHoldem(clearDeal)}
       onToggleKeypad={() => selectSlot(draft.cursor ? null : findEntrySlot(draft))}
     >
-      {/* A change to the seats moves another control under the finger. */}
-      <TapGuard resetKey={draft.seats.length + countRangeSeats(draft)}>
-        <DealEditor
-          draft={draft}
-          input={input}
-          errors={errors}
-          result={result}
-          scrollRef={scrollRef}
-        />
-        <MethodRow input={input} method={method} />
-        {loaded && (
-          <LoggedCardsPanel loaded={loaded} areLoggedCardsDead={draft.areLoggedCardsDead} />
-        )}
-        <EquityBreakdown input={input} report={run.result} />
-        <DeckOptions variant={input.variant} defaultVariant={defaultVariant} />
-      </TapGuard>
+      <DealEditor
+        draft={draft}
+        input={input}
+        errors={errors}
+        result={result}
+        scrollRef={scrollRef}
+      />
+      <MethodRow input={input} method={method} />
+      {loaded && <LoggedCardsPanel loaded={loaded} areLoggedCardsDead={draft.areLoggedCardsDead} />}
+      <EquityBreakdown input={input} report={run.result} />
+      <DeckOptions variant={input.variant} defaultVariant={defaultVariant} />
     </CalculatorLayout>
   );
 }

@@ -3,10 +3,9 @@ import { useShallow } from 'zustand/shallow';
 
 import { ExactCardKeypad } from '@/components/cards/ExactCardKeypad';
 import { RankKeypad } from '@/components/cards/RankKeypad';
-import { TapGuard } from '@/components/drills/run/TapGuard';
 import { RANKS, type Card } from '@/engine/cards/card';
 import { countUnseenCopies } from '@/engine/session/sessionState';
-import { useActiveSession, useOverlays } from '@/hooks/useStores';
+import { useActiveSession } from '@/hooks/useStores';
 
 interface LoggerKeypadProps {
   onPressCard(card: Card): void;
@@ -40,12 +39,6 @@ function SessionCardKeypad({ onPressCard }: LoggerKeypadProps): ReactNode {
 /** The keypad of the active session: 13 ranks, or 52 cards in exact-card mode. */
 export function LoggerKeypad({ onPressCard }: LoggerKeypadProps): ReactNode {
   const isExactCards = useActiveSession((state) => state.active?.session.isExactCards);
-  const overlayCount = useOverlays((state) => state.overlayIds.length);
   const Keypad = isExactCards ? SessionCardKeypad : SessionRankKeypad;
-  // The keys lie under "Start session" and a sheet's "Submit", where a double tap would log a card.
-  return (
-    <TapGuard resetKey={overlayCount}>
-      <Keypad onPressCard={onPressCard} />
-    </TapGuard>
-  );
+  return <Keypad onPressCard={onPressCard} />;
 }

@@ -6,7 +6,6 @@ import { shallow } from 'zustand/shallow';
 
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
-import { TapGuard } from '@/components/drills/run/TapGuard';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { SIX_DECK_PRESET, type RulePreset } from '@/engine/presets/preset';
 import { createRecordId } from '@/engine/random/recordId';
@@ -55,16 +54,14 @@ function PresetEditor({ initialPreset, isNew }: PresetEditorProps): ReactNode {
       title={isNew ? 'New preset' : 'Edit preset'}
       scrollRef={scrollRef}
       footer={
-        <TapGuard>
-          <XStack alignItems="center" gap="$md">
-            {rules?.game === 'blackjack' && (
-              <XStack flex={1}>
-                <HouseEdgeText rules={rules} />
-              </XStack>
-            )}
-            <Button label="Save" variant="primary" isFlexible onPress={savePreset} />
-          </XStack>
-        </TapGuard>
+        <XStack alignItems="center" gap="$md">
+          {rules?.game === 'blackjack' && (
+            <XStack flex={1}>
+              <HouseEdgeText rules={rules} />
+            </XStack>
+          )}
+          <Button label="Save" variant="primary" isFlexible onPress={savePreset} />
+        </XStack>
       }
     >
       <PresetFields

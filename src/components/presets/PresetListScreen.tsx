@@ -1,10 +1,9 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { CaptionText } from '@/components/common/Typography';
-import { TapGuard } from '@/components/drills/run/TapGuard';
 import { useDefaultPreset } from '@/hooks/useDefaultPreset';
 import { usePresets } from '@/hooks/useStores';
 
@@ -13,20 +12,17 @@ import { PresetPanel } from './PresetPanel';
 export function PresetListScreen(): ReactNode {
   const presets = usePresets((state) => state.presets);
   const defaultPreset = useDefaultPreset();
-  const isFocused = useIsFocused();
 
   return (
     <Screen
       title="Rule Presets"
       footer={
-        <TapGuard resetKey={Number(isFocused)}>
-          <Button
-            label="Add preset"
-            glyph="plus"
-            variant="primary"
-            onPress={() => router.navigate('/presets/edit')}
-          />
-        </TapGuard>
+        <Button
+          label="Add preset"
+          glyph="plus"
+          variant="primary"
+          onPress={() => router.navigate('/presets/edit')}
+        />
       }
     >
       {presets.map((preset) => (

@@ -7,7 +7,6 @@ import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { BodyText, TitleText } from '@/components/common/Typography';
 import { AdvanceButton } from '@/components/drills/run/AdvanceButton';
-import { TapGuard } from '@/components/drills/run/TapGuard';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { PRIMER_PAGES } from './primerPages';
@@ -30,21 +29,19 @@ export function PrimerScreen(): ReactNode {
       title="Counting primer"
       subtitle={`Page ${pageIndex + 1} of ${PRIMER_PAGES.length}`}
       footer={
-        <TapGuard>
-          <XStack gap="$sm">
-            <Button
-              label="Previous"
-              isFlexible
-              disabled={pageIndex === 0}
-              onPress={() => setPageIndex(pageIndex - 1)}
-            />
-            <AdvanceButton
-              label={isLastPage ? 'Try counting' : 'Next'}
-              isFlexible
-              onPress={showNextPage}
-            />
-          </XStack>
-        </TapGuard>
+        <XStack gap="$sm">
+          <Button
+            label="Previous"
+            isFlexible
+            disabled={pageIndex === 0}
+            onPress={() => setPageIndex(pageIndex - 1)}
+          />
+          <AdvanceButton
+            label={isLastPage ? 'Try counting' : 'Next'}
+            isFlexible
+            onPress={showNextPage}
+          />
+        </XStack>
       }
     >
       <FeltSurface

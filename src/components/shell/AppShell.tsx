@@ -1,13 +1,15 @@
 import { PortalHost } from '@rn-primitives/portal';
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getCoveredProps } from '@/components/common/Overlay';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useOverlays } from '@/hooks/useStores';
 
 import { loadScreenBundle } from './deferredScreen';
 import { DialogPresenter } from './DialogPresenter';
+import { DoubleTapBoundary } from './DoubleTapBoundary';
 import { StartupBoundary } from './StartupBoundary';
 import { ThemeRoot } from './ThemeRoot';
 import { TOAST_HOST_NAME, ToastPresenter } from './ToastPresenter';
@@ -16,7 +18,9 @@ import { TOAST_HOST_NAME, ToastPresenter } from './ToastPresenter';
 const PRELOAD_DELAY_MS = 150;
 
 function ScreenLayer({ children }: PropsWithChildren): ReactNode {
-  const isCovered = useOverlays((state) => state.overlayIds.length > 0);
+  const topOverlayId = useOverlays((state) => state.overlayIds.at(-1));
+  useDoubleTapGuard(topOverlayId);
+  useDoubleTapGuard(usePathname());
 
   useEffect(() => {
     // A failed preload is retried, and reported, by the screen that needs the bundle.
@@ -26,7 +30,7 @@ function ScreenLayer({ children }: PropsWithChildren): ReactNode {
 
   return (
     // A collapsable view would be recreated, with its screens, when its props change.
-    <View collapsable={false} style={styles.fill} {...getCoveredProps(isCovered)}>
+    <View collapsable={false} style={styles.fill} {...getCoveredProps(topOverlayId !== undefined)}>
       {children}
     </View>
   );
@@ -35,15 +39,17 @@ function ScreenLayer({ children }: PropsWithChildren): ReactNode {
 export function AppShell(): ReactNode {
   return (
     <ThemeRoot>
-      <StartupBoundary>
-        <ScreenLayer>
-          <Stack screenOptions={{ headerShown: false }} />
-        </ScreenLayer>
-        <DialogPresenter />
-        <ToastPresenter />
-        <PortalHost />
-        <PortalHost name={TOAST_HOST_NAME} />
-      </StartupBoundary>
+      <DoubleTapBoundary>
+        <StartupBoundary>
+          <ScreenLayer>
+            <Stack screenOptions={{ headerShown: false }} />
+          </ScreenLayer>
+          <DialogPresenter />
+          <ToastPresenter />
+          <PortalHost />
+          <PortalHost name={TOAST_HOST_NAME} />
+        </StartupBoundary>
+      </DoubleTapBoundary>
     </ThemeRoot>
   );
 }

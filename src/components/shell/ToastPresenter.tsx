@@ -7,6 +7,7 @@ import { Button } from '@/components/common/Button';
 import { Glyph } from '@/components/common/Glyph';
 import { BodyText } from '@/components/common/Typography';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useToasts } from '@/hooks/useStores';
 import type { Toast } from '@/stores/toastStore';
 import { RADIUS, SIZE, SPACE } from '@/theme/metrics';
@@ -57,6 +58,7 @@ function ToastView({ toast }: { readonly toast: Toast }): ReactNode {
 export function ToastPresenter(): ReactNode {
   const toasts = useToasts((state) => state.toasts);
   const { top } = useSafeAreaInsets();
+  useDoubleTapGuard(toasts.some((toast) => toast.action));
   if (toasts.length === 0) return null;
 
   return (

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { CountPad } from '@/components/blackjack/CountPad';
 import { HandCheckSheet } from '@/components/blackjack/HandCheckSheet';
@@ -28,12 +27,9 @@ interface PracticeTableProps {
 export function PracticeTable({ active, config }: PracticeTableProps): ReactNode {
   const preset = active.session.presetSnapshot;
   const { helpLevel } = config;
-  const { view, isDealing, acceptsInput, lockInput, showAllSteps } = useTablePlayback(
-    active,
-    config,
-  );
+  const { view, isDealing, acceptsInput, showAllSteps } = useTablePlayback(active, config);
   const request = isDealing ? null : getTableRequest(view.table);
-  const { hint, requestHint, playStep, playChoice } = useTableInput(view, request);
+  const { hint, requestHint, playStep, playChoice } = useTableInput(view, request, config);
   const [openSheet, setOpenSheet] = useState<'check' | 'count' | 'recap' | null>(null);
 
   const { event, state } = view;
@@ -42,13 +38,10 @@ export function PracticeTable({ active, config }: PracticeTableProps): ReactNode
 
   function closeSheet(): void {
     setOpenSheet(null);
-    // The second tap of a double tap would reach the control under the sheet.
-    lockInput();
   }
 
   function continuePlay(): void {
     setOpenSheet(request?.kind === 'countCheck' ? 'count' : null);
-    if (request?.kind === 'countCheck') lockInput();
     if (request?.kind === 'deal') playStep(HAND_START_STEP);
     if (request?.kind === 'shuffle') playStep(FULL_SHUFFLE_STEP);
   }
@@ -79,7 +72,6 @@ export function PracticeTable({ active, config }: PracticeTableProps): ReactNode
             shoe={state}
             canHint={isChoiceRequest(request)}
             canCheck={state.hands.length > 0}
-            onCloseSheet={lockInput}
             onHint={requestHint}
             onCheck={() => setOpenSheet('check')}
           />
@@ -108,22 +100,16 @@ export function PracticeTable({ active, config }: PracticeTableProps): ReactNode
         onClose={closeSheet}
       />
       <BottomSheet title="Running count?" isOpen={openSheet === 'count'} onClose={closeSheet}>
-        {/* The keys slide past the second tap of a double tap on "Enter count". */}
-        <View style={!acceptsInput && styles.locked}>
-          <CountPad onSubmit={submitCount} />
-        </View>
+        <CountPad onSubmit={submitCount} />
       </BottomSheet>
       {wrongCheck && helpLevel === 'coached' && (
         <CountRecapSheet
           active={active}
           check={wrongCheck}
-          // Waiting keeps the second tap of a double tap on Submit from closing it.
-          isOpen={openSheet === 'recap' && acceptsInput}
+          isOpen={openSheet === 'recap'}
           onClose={closeSheet}
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ locked: { pointerEvents: 'box-only' } });

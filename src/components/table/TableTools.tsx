@@ -24,17 +24,15 @@ interface TableToolsProps {
   readonly canCheck: boolean;
   onHint(): void;
   onCheck(): void;
-  onCloseSheet(): void;
 }
 
 export function TableTools(props: TableToolsProps): ReactNode {
-  const { preset, config, shoe, canHint, canCheck, onHint, onCheck, onCloseSheet } = props;
+  const { preset, config, shoe, canHint, canCheck, onHint, onCheck } = props;
   const updateSession = useActiveSession((state) => state.updateSession);
   const [openSheet, setOpenSheet] = useState<'deck' | 'pace' | null>(null);
 
   function closeSheet(): void {
     setOpenSheet(null);
-    onCloseSheet();
   }
 
   function changePace(pace: DealingPace): void {

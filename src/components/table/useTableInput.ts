@@ -1,9 +1,8 @@
-import { useState } from 'react';
-
 import type { Choice } from '@/engine/session/hand';
 import type { Step } from '@/engine/session/step';
 import { createChoiceStep } from '@/engine/table/choiceStep';
 import { playUserStep } from '@/engine/table/dealing';
+import type { TableConfig } from '@/engine/table/tableConfig';
 import { isChoiceRequest, type TableRequest } from '@/engine/table/tableRequest';
 import type { TableView } from '@/engine/table/tableView';
 import { useBlackjackEvaluation } from '@/hooks/useBlackjackFigures';
@@ -25,12 +24,12 @@ interface TableInput {
 export function useTableInput(
   { table, state }: TableView,
   request: TableRequest | null,
+  config: TableConfig,
 ): TableInput {
   const { blackjackEvaluator } = useServices();
   const { activeSession } = useStores();
   const { recordSteps } = useSessionControls();
-  const [hintedStepCount, setHintedStepCount] = useState<number | null>(null);
-  const isHinted = hintedStepCount === state.stepCount;
+  const isHinted = config.hintedStepCount === state.stepCount;
 
   const input = isChoiceRequest(request)
     ? { rules: table.setup.preset, situation: request.situation, unseen: state.unseen }
@@ -42,6 +41,12 @@ export function useTableInput(
     if (!isHinted || request === null) return null;
     if (request.kind === 'insurance') return getInsuranceHint(state.unseen);
     return evaluation && getActionHint(request, evaluation);
+  }
+
+  function requestHint(): void {
+    activeSession
+      .getState()
+      .updateSession({ table: { ...config, hintedStepCount: state.stepCount } });
   }
 
   function playStep(step: Step): void {
@@ -60,7 +65,7 @@ export function useTableInput(
 
   return {
     hint: findHint(),
-    requestHint: () => setHintedStepCount(state.stepCount),
+    requestHint,
     playStep,
     playChoice,
   };

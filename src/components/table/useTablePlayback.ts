@@ -5,6 +5,7 @@ import type { Step } from '@/engine/session/step';
 import { findDealerStep } from '@/engine/table/dealing';
 import type { DealingPace, TableConfig } from '@/engine/table/tableConfig';
 import { createTableView, showStep, type TableView } from '@/engine/table/tableView';
+import { DOUBLE_TAP_MS } from '@/theme/metrics';
 
 const CARD_INTERVALS_MS: Readonly<Record<DealingPace, number>> = {
   slow: 1000,
@@ -13,16 +14,15 @@ const CARD_INTERVALS_MS: Readonly<Record<DealingPace, number>> = {
   instant: 0,
 };
 
-/** Longer than the 300 ms within which iOS and Android treat two taps as a double tap. */
-const INPUT_LOCK_MS = 350;
+/** The margin covers the time that the second tap stays down. */
+const INPUT_LOCK_MS = DOUBLE_TAP_MS + 50;
 
 interface TablePlayback {
   readonly view: TableView;
   /** Some stored steps are not shown yet. */
   readonly isDealing: boolean;
-  /** False while dealing, and briefly after a play or `lockInput`, so that a double tap acts once. */
+  /** False while dealing, and briefly after a play or a skip, so that a double tap acts once. */
   readonly acceptsInput: boolean;
-  lockInput(): void;
   showAllSteps(): void;
 }
 
@@ -51,9 +51,9 @@ export function useTablePlayback(active: LoadedSession, config: TableConfig): Ta
   const { steps } = active.session;
   const intervalMs = CARD_INTERVALS_MS[config.pace];
   const [storedView, setStoredView] = useState(() => createTableView(active, config));
-  const [lockCount, setLockCount] = useState(0);
-  // Increases with every play and every call of lockInput.
-  const inputVersion = steps.length + lockCount;
+  const [skipCount, setSkipCount] = useState(0);
+  // Increases with every play and every skip.
+  const inputVersion = steps.length + skipCount;
   const [unlockedVersion, setUnlockedVersion] = useState(inputVersion);
 
   const view = showStepsWhile(
@@ -76,20 +76,15 @@ export function useTablePlayback(active: LoadedSession, config: TableConfig): Ta
     return () => clearTimeout(timer);
   }, [inputVersion]);
 
-  function lockInput(): void {
-    setLockCount((count) => count + 1);
-  }
-
   function showAllSteps(): void {
     setStoredView(showStepsWhile(view, steps, () => true));
-    lockInput();
+    setSkipCount((count) => count + 1);
   }
 
   return {
     view,
     isDealing,
     acceptsInput: !isDealing && unlockedVersion === inputVersion,
-    lockInput,
     showAllSteps,
   };
 }

@@ -13,4 +13,6 @@ export interface TableConfig {
   readonly spotCount: number;
   readonly helpLevel: HelpLevel;
   readonly pace: DealingPace;
+  /** The number of steps in the log at the latest hint, so that a restart does not forget it. */
+  readonly hintedStepCount?: number;
 }

@@ -1,11 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
+import { DOUBLE_TAP_MS } from '@/theme/metrics';
+
 import { JSON_MIME_TYPE, type FileService } from './fileService';
 
 /** Safari reads the URL only after the user has confirmed the download. */
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
-/** Callers ignore presses until a share resolves, so a double tap starts one download. */
-const DOUBLE_TAP_INTERVAL_MS = 300;
 
 export const webFileService: FileService = {
   async shareJsonFile(fileName, chunks) {
@@ -15,7 +15,8 @@ export const webFileService: FileService = {
     link.download = fileName;
     link.click();
     setTimeout(() => URL.revokeObjectURL(url), DOWNLOAD_URL_LIFETIME_MS);
-    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
+    // Callers ignore presses until a share resolves, so a double tap starts one download.
+    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
   },
 
   async pickFile() {

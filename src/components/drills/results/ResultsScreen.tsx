@@ -11,7 +11,6 @@ import { useSessionSummaries } from '@/hooks/useSessionSummaries';
 
 import { DrillResultView } from '../DrillResultView';
 import { AdvanceButton } from '../run/AdvanceButton';
-import { TapGuard } from '../run/TapGuard';
 import { SpeedAdvicePanel } from './SpeedAdvicePanel';
 
 interface ResultsScreenProps {
@@ -45,22 +44,18 @@ export function ResultsScreen({
       subtitle={DRILL_NAMES[kind]}
       actions={<Button label="Done" variant="plain" isCompact onPress={goBack} />}
       footer={
-        <TapGuard>
-          <XStack gap="$sm">
-            <Button label="Change setup" isFlexible onPress={onOpenSetup} />
-            <AdvanceButton label="Go again" glyph="repeat" isFlexible onPress={onRepeat} />
-          </XStack>
-        </TapGuard>
+        <XStack gap="$sm">
+          <Button label="Change setup" isFlexible onPress={onOpenSetup} />
+          <AdvanceButton label="Go again" glyph="repeat" isFlexible onPress={onRepeat} />
+        </XStack>
       }
     >
       <DrillResultView loaded={loaded} isPersonalBest={isPersonalBest}>
         {runs.length > 0 && (
-          <TapGuard>
-            <SpeedAdvicePanel
-              runs={runs.map((run) => run.drill)}
-              onTrySpeed={onChangeSpeed && repeatAtSpeed}
-            />
-          </TapGuard>
+          <SpeedAdvicePanel
+            runs={runs.map((run) => run.drill)}
+            onTrySpeed={onChangeSpeed && repeatAtSpeed}
+          />
         )}
       </DrillResultView>
     </Screen>

@@ -6,10 +6,10 @@ import { RunProgress } from '@/components/common/RunProgress';
 import { Screen } from '@/components/common/Screen';
 import { StatusMessage } from '@/components/common/StatusMessage';
 import { DRILL_NAMES } from '@/engine/drills/drillResult';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useKeyPress } from '@/hooks/useKeyPress';
 
 import { AdvanceButton } from './AdvanceButton';
-import { TapGuard } from './TapGuard';
 import { useRunControls } from './useRunControls';
 
 interface RunLayoutProps {
@@ -37,6 +37,7 @@ export function RunLayout({
     if (key === 'escape') setIsPaused(true);
     return key === 'escape';
   });
+  useDoubleTapGuard(controlsKey);
 
   return (
     <Screen
@@ -46,7 +47,7 @@ export function RunLayout({
       actions={
         !isPaused && <GlyphButton glyph="pause" label="Pause" onPress={() => setIsPaused(true)} />
       }
-      footer={!isPaused && <TapGuard resetKey={controlsKey}>{controls}</TapGuard>}
+      footer={!isPaused && controls}
     >
       <RunProgress label="Still to come" progress={remainingFraction} />
       {isPaused ? (

@@ -60,7 +60,7 @@ export function Overlay({ label, role, isOpen, children, onDismiss }: OverlayPro
     <Portal name={overlayId}>
       <OverlayIdContext key={overlayId} value={overlayId}>
         <EscapeKeyListener onDismiss={onDismiss} />
-        <FocusScope loop enabled={isOpen}>
+        <FocusScope loop focusOnIdle={false} enabled={isOpen}>
           <View
             role={role}
             aria-label={label}

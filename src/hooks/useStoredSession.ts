@@ -5,7 +5,7 @@ import type { LoadedSession } from '@/engine/session/sessionState';
 
 import { useHistory } from './useStores';
 
-interface LoadResult {
+interface SessionRead {
   readonly sessionId: string;
   readonly loaded: LoadedSession | null;
 }
@@ -15,7 +15,7 @@ export function useStoredSession(sessionId: string): LoadedSession | 'loading' |
   const loadSession = useHistory((state) => state.loadSession);
   const revision = useHistory((state) => state.revision);
   const isFocused = useIsFocused();
-  const [result, setResult] = useState<LoadResult | null>(null);
+  const [result, setResult] = useState<SessionRead | null>(null);
 
   useEffect(() => {
     // A screen that is closing after a deletion keeps its content until it is gone.

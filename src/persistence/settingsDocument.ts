@@ -8,14 +8,14 @@ import type { OrderedStorage } from './orderedStorage';
 /** Seconds per card. */
 export const DRILL_SPEED_RANGE = { min: 0.3, max: 3, step: 0.1 } as const;
 
-const settingsSchema = z.object({
+const settingFieldsSchema = z.object({
   defaultPresetId: z.string(),
   haptics: z.boolean(),
   drillSpeed: z.number().min(DRILL_SPEED_RANGE.min).max(DRILL_SPEED_RANGE.max),
   showTrueCount: z.boolean(),
 });
 
-export type Settings = Readonly<z.infer<typeof settingsSchema>>;
+export type Settings = Readonly<z.infer<typeof settingFieldsSchema>>;
 
 export const INITIAL_SETTINGS: Settings = {
   defaultPresetId: SIX_DECK_PRESET.id,
@@ -39,7 +39,9 @@ export interface SettingsDocument {
 
 /** Validates field by field, so that one invalid setting costs only itself. */
 export function parseSettingsFields(fields: Readonly<Record<string, unknown>>): ParsedSettings {
-  const presentEntries = Object.entries(settingsSchema.shape).filter(([name]) => name in fields);
+  const presentEntries = Object.entries(settingFieldsSchema.shape).filter(
+    ([name]) => name in fields,
+  );
   const validEntries = presentEntries
     .filter(([name, schema]) => schema.safeParse(fields[name]).success)
     .map(([name]) => [name, fields[name]]);

@@ -3,7 +3,7 @@ import { SESSION_LIMITS } from '@/engine/session/session';
 import { FULL_SHUFFLE_STEP } from '@/engine/session/step';
 
 import { createMemoryStorage } from '../standIns/memoryStorage';
-import { chooseAction, createEmptySession, logCards, logHand } from '../support/sessionBuilders';
+import { logDecision, createEmptySession, logCards, logHand } from '../support/sessionBuilders';
 import {
   appendCards,
   listToastMessages,
@@ -27,7 +27,7 @@ test('a kill after any write loses at most the action in flight', async () => {
   const stores = await openTestStores(storage);
   const { startSession, appendSteps, undoStep, endSession } = stores.activeSession.getState();
   const { steps } = logCards(
-    chooseAction(logHand(createEmptySession(), '886'), 'split'),
+    logDecision(logHand(createEmptySession(), '886'), 'split'),
     '3',
   ).session;
   const actions = [

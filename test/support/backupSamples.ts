@@ -10,13 +10,13 @@ import {
 import { getSessionKey } from '@/persistence/keys';
 import { serializeSession } from '@/persistence/sessionRepository';
 
-import { chooseAction, createEmptySession, logCards, logHand } from './sessionBuilders';
+import { logDecision, createEmptySession, logCards, logHand } from './sessionBuilders';
 
 const FIRST_START_MS = Date.UTC(2027, 0, 1, 12);
 const MINUTE_MS = 60_000;
 
 /** Cards 2 and K, then 11 against 6, played as a stand. */
-const { steps } = chooseAction(
+const { steps } = logDecision(
   logHand(logCards(createEmptySession(), '2K'), '656'),
   'stand',
 ).session;

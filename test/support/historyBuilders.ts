@@ -11,7 +11,7 @@ import { summarizeSession } from '@/engine/session/summary';
 import { getSessionKey } from '@/persistence/keys';
 import { serializeSession } from '@/persistence/sessionRepository';
 
-import { chooseAction, createEmptySession, logHand } from './sessionBuilders';
+import { logDecision, createEmptySession, logHand } from './sessionBuilders';
 
 const HOUR_MS = 3_600_000;
 
@@ -20,7 +20,7 @@ export const TIMED_OUT_GRADE = { evLoss: null, estimateReason: 'timeout' } as co
 /** Each play is the player's two cards and the up card, then the action. */
 export function playHands(plays: [codes: string, action: Action][], start = createEmptySession()) {
   return plays.reduce(
-    (loaded, [codes, action]) => chooseAction(logHand(loaded, codes), action),
+    (loaded, [codes, action]) => logDecision(logHand(loaded, codes), action),
     start,
   ).session;
 }

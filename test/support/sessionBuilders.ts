@@ -37,6 +37,6 @@ export function gradePendingDecision(loaded: LoadedSession, action: Action) {
   return createDecisionStep(input.situation, action, blackjackEvaluator.evaluate(input));
 }
 
-export function chooseAction(loaded: LoadedSession, action: Action) {
+export function logDecision(loaded: LoadedSession, action: Action) {
   return extendSession(loaded, [gradePendingDecision(loaded, action)]);
 }

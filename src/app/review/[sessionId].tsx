@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 
 import { createDeferredScreen } from '@/components/shell/deferredScreen';
 
-const ReviewScreen = createDeferredScreen('ReviewScreen');
+const SessionReviewScreen = createDeferredScreen('SessionReviewScreen');
 
 export default function ReviewRoute(): ReactNode {
   const { sessionId } = useLocalSearchParams<{ sessionId: string }>();
-  return <ReviewScreen sessionId={sessionId} />;
+  return <SessionReviewScreen sessionId={sessionId} />;
 }

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
-import { Figure, getSignColor } from '@/components/common/FigureStrip';
+import { LabelledFigure, getSignColor } from '@/components/common/FigureStrip';
 import { getShoeTrueCount, type ShoeState } from '@/engine/session/sessionState';
-import { formatSigned, formatTrueCount } from '@/engine/text/numbers';
+import { formatWithSign, formatTrueCount } from '@/engine/text/numbers';
 import { usePreferences } from '@/hooks/useStores';
 
 interface CountFiguresProps {
@@ -18,13 +18,13 @@ export function CountFigures({ shoe, isCountHidden }: CountFiguresProps): ReactN
 
   return (
     <>
-      <Figure
+      <LabelledFigure
         label="Running"
         spokenLabel="Running count"
-        value={isCountHidden ? null : formatSigned(shoe.runningCount)}
+        value={isCountHidden ? null : formatWithSign(shoe.runningCount)}
         color={getSignColor(shoe.runningCount)}
       />
-      <Figure
+      <LabelledFigure
         label="True"
         spokenLabel="True count"
         value={trueCount === null ? null : formatTrueCount(trueCount)}

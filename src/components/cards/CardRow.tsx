@@ -6,7 +6,7 @@ import { getSignColor } from '@/components/common/FigureStrip';
 import { PlainFigureText } from '@/components/common/PlainFigureText';
 import type { Card } from '@/engine/cards/card';
 import { getHiLoTag } from '@/engine/counting/counts';
-import { formatSigned } from '@/engine/text/numbers';
+import { formatWithSign } from '@/engine/text/numbers';
 import { palette } from '@/theme/palette';
 
 import { CardGraphic } from './CardGraphic';
@@ -23,7 +23,7 @@ export function TaggedCard({ card, width }: TaggedCardProps): ReactNode {
     <View>
       <CardGraphic card={card} width={width} />
       <View style={[styles.tag, { backgroundColor: palette[getSignColor(tag)] }]}>
-        <PlainFigureText size="xs" color="onGold" value={formatSigned(tag)} />
+        <PlainFigureText size="xs" color="onGold" value={formatWithSign(tag)} />
       </View>
     </View>
   );

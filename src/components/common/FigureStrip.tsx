@@ -10,7 +10,7 @@ import { PlainFigureText } from './PlainFigureText';
 import { Touchable } from './Touchable';
 import { LabelText } from './Typography';
 
-/** A row of `Figure`s. */
+/** A row of `LabelledFigure`s. */
 export const FigureStrip = styled(XStack, {
   borderRadius: '$md',
   borderWidth: 1,
@@ -34,7 +34,7 @@ export function getSignColor(value: number): ColorName {
   return value > 0 ? 'positive' : 'negative';
 }
 
-export function Figure({
+export function LabelledFigure({
   label,
   spokenLabel = label,
   value,

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { ChoiceTiles, listTileOptions } from '@/components/common/ChoiceTiles';
-import { Figure, FigureStrip } from '@/components/common/FigureStrip';
+import { LabelledFigure, FigureStrip } from '@/components/common/FigureStrip';
 import type { ShoeState } from '@/engine/session/sessionState';
 import { getTenDensity, sumRankCounts, type ShoeConfig } from '@/engine/shoe/shoe';
 import { formatPercent } from '@/engine/text/numbers';
@@ -29,9 +29,9 @@ function DeckVisualizer({ config, shoe, isExactCards }: DeckVisualizerProps): Re
   return (
     <>
       <FigureStrip>
-        <Figure label="Cards left" value={String(sumRankCounts(shoe.unseen))} />
-        <Figure label="Ten density" value={formatPercent(getTenDensity(shoe.unseen))} />
-        <Figure label="Aces left" value={String(shoe.unseen.A)} />
+        <LabelledFigure label="Cards left" value={String(sumRankCounts(shoe.unseen))} />
+        <LabelledFigure label="Ten density" value={formatPercent(getTenDensity(shoe.unseen))} />
+        <LabelledFigure label="Aces left" value={String(shoe.unseen.A)} />
       </FigureStrip>
       {mode === 'ranks' ? (
         <RankBars config={config} unseen={shoe.unseen} />

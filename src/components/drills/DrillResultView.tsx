@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { YStack } from 'tamagui';
 
-import { Figure, FigureStrip } from '@/components/common/FigureStrip';
+import { LabelledFigure, FigureStrip } from '@/components/common/FigureStrip';
 import { formatPace, getDrillAccuracy, getDrillPace } from '@/engine/drills/drillRecords';
 import type { LoadedSession } from '@/engine/session/sessionState';
 import { formatAccuracy } from '@/engine/text/numbers';
@@ -33,9 +33,9 @@ export function DrillResultView({
     <YStack gap="$lg">
       <ResultHeadline drill={drill} isPersonalBest={isPersonalBest} />
       <FigureStrip>
-        <Figure label="Accuracy" value={formatAccuracy(getDrillAccuracy(drill))} />
-        <Figure label="Time" value={formatDuration(drill.durationMs)} />
-        <Figure label="Speed" value={formatPace(getDrillPace(drill))} />
+        <LabelledFigure label="Accuracy" value={formatAccuracy(getDrillAccuracy(drill))} />
+        <LabelledFigure label="Time" value={formatDuration(drill.durationMs)} />
+        <LabelledFigure label="Speed" value={formatPace(getDrillPace(drill))} />
       </FigureStrip>
       {children}
       {hasReplay ? <ReplayPanel loaded={loaded} /> : <MissesPanel answers={drill.answers} />}

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CARD_ASPECT_RATIO, CardGraphic } from '@/components/cards/CardGraphic';
-import { DiscardTray, TRAY_ASPECT_RATIO } from '@/components/cards/DiscardTray';
+import { DealtCardsTray, TRAY_ASPECT_RATIO } from '@/components/cards/DealtCardsTray';
 import { FeltSurface } from '@/components/cards/FeltSurface';
 import { BodyText } from '@/components/common/Typography';
 import { parseCardCodes } from '@/engine/cards/card';
@@ -46,7 +46,7 @@ export function SetupBanner({ kind }: { readonly kind: DrillKind }): ReactNode {
         {height >= PICTURE_HEIGHT.min && (
           <View style={styles.picture}>
             {pictureCardCodes === null ? (
-              <DiscardTray
+              <DealtCardsTray
                 dealtCount={2 * CARDS_PER_DECK}
                 shoeSize={4 * CARDS_PER_DECK}
                 width={height / TRAY_ASPECT_RATIO}

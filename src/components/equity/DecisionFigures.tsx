@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ActionEvList } from '@/components/blackjack/ActionEvList';
 import { EstimateNotice } from '@/components/blackjack/EstimateNotice';
-import { Figure, FigureStrip, getSignColor } from '@/components/common/FigureStrip';
+import { LabelledFigure, FigureStrip, getSignColor } from '@/components/common/FigureStrip';
 import { Panel } from '@/components/common/Panel';
 import { BusyMessage } from '@/components/common/StatusMessage';
 import type { BlackjackInput } from '@/engine/blackjack/evaluation';
@@ -26,13 +26,15 @@ export function DecisionFigures({ input }: { readonly input: BlackjackInput }): 
   return (
     <>
       <FigureStrip>
-        <Figure
+        <LabelledFigure
           label={best ? 'Best play' : 'Chart play'}
           value={CHOICE_LABELS[action]}
           color={action}
         />
-        {best && <Figure label="EV" value={formatEv(best.ev)} color={getSignColor(best.ev)} />}
-        <Figure label="Bust if you hit" value={formatChance(bustChance)} />
+        {best && (
+          <LabelledFigure label="EV" value={formatEv(best.ev)} color={getSignColor(best.ev)} />
+        )}
+        <LabelledFigure label="Bust if you hit" value={formatChance(bustChance)} />
       </FigureStrip>
       {evaluation.kind === 'estimated' && <EstimateNotice reason={evaluation.reason} />}
       {figures && rankActionEvs(figures.actionEvs).length > 0 && (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ErrorText } from '@/components/common/ErrorText';
-import { Figure, FigureStrip, getSignColor } from '@/components/common/FigureStrip';
+import { LabelledFigure, FigureStrip, getSignColor } from '@/components/common/FigureStrip';
 import { CaptionText } from '@/components/common/Typography';
 import type { BlackjackInput } from '@/engine/blackjack/evaluation';
 import { evaluateNatural } from '@/engine/blackjack/shoeOdds';
@@ -17,9 +17,13 @@ export function NaturalFigures({ input }: { readonly input: BlackjackInput }): R
   return (
     <>
       <FigureStrip>
-        <Figure label="Blackjack pays" value={formatPayout(rules.bjPayout)} color="goldBright" />
-        <Figure label="EV" value={formatEv(natural.ev)} color={getSignColor(natural.ev)} />
-        <Figure label="Push" value={formatChance(natural.dealerBlackjackChance)} />
+        <LabelledFigure
+          label="Blackjack pays"
+          value={formatPayout(rules.bjPayout)}
+          color="goldBright"
+        />
+        <LabelledFigure label="EV" value={formatEv(natural.ev)} color={getSignColor(natural.ev)} />
+        <LabelledFigure label="Push" value={formatChance(natural.dealerBlackjackChance)} />
       </FigureStrip>
       <CaptionText textAlign="center">
         A natural takes no decision.

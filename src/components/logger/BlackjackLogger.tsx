@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 
 import { ActionButtons } from '@/components/blackjack/ActionButtons';
 import { CountFigures } from '@/components/blackjack/CountFigures';
-import { CountPad } from '@/components/blackjack/CountPad';
 import { HandCheckSheet } from '@/components/blackjack/HandCheckSheet';
+import { NumberKeypad } from '@/components/blackjack/NumberKeypad';
 import { BottomSheet } from '@/components/common/BottomSheet';
-import { Figure, FigureStrip } from '@/components/common/FigureStrip';
+import { LabelledFigure, FigureStrip } from '@/components/common/FigureStrip';
 import { Screen } from '@/components/common/Screen';
 import { EndSessionButton } from '@/components/sessions/EndSessionButton';
 import { getDecksRemaining } from '@/engine/counting/counts';
@@ -65,7 +65,7 @@ export function BlackjackLogger({ active }: { readonly active: LoadedSession }):
           <ActionButtons
             legalActions={decision?.legalActions ?? []}
             hasShortcuts={!session.isExactCards}
-            onChoose={logging.chooseAction}
+            onChoose={logging.logDecision}
           />
           <LoggerKeypad onPressCard={logging.logHandCard} />
         </>
@@ -73,8 +73,12 @@ export function BlackjackLogger({ active }: { readonly active: LoadedSession }):
     >
       <FigureStrip>
         <CountFigures shoe={state} isCountHidden={isCountHidden} />
-        <Figure label="Seen" spokenLabel="Cards seen" value={String(state.cardsSeen.length)} />
-        <Figure
+        <LabelledFigure
+          label="Seen"
+          spokenLabel="Cards seen"
+          value={String(state.cardsSeen.length)}
+        />
+        <LabelledFigure
           label="Decks left"
           value={getDecksRemaining(sumRankCounts(state.unseen)).toFixed(2)}
         />
@@ -106,7 +110,7 @@ export function BlackjackLogger({ active }: { readonly active: LoadedSession }):
         isOpen={countQuestion.isPadOpen}
         onClose={() => countQuestion.setIsPadOpen(false)}
       >
-        <CountPad isBusy={!countQuestion.isPadOpen} onSubmit={countQuestion.submitCount} />
+        <NumberKeypad isBusy={!countQuestion.isPadOpen} onSubmit={countQuestion.submitCount} />
       </BottomSheet>
     </Screen>
   );

@@ -4,7 +4,7 @@ import { XStack } from 'tamagui';
 
 import { FeltSurface } from '@/components/cards/FeltSurface';
 import { Button } from '@/components/common/Button';
-import { Figure, FigureStrip } from '@/components/common/FigureStrip';
+import { LabelledFigure, FigureStrip } from '@/components/common/FigureStrip';
 import { Hairline, Panel } from '@/components/common/Panel';
 import { Screen } from '@/components/common/Screen';
 import { ToolButton } from '@/components/common/ToolButton';
@@ -69,9 +69,17 @@ export function HoldemLogger({ active }: { readonly active: LoadedSession }): Re
       }
     >
       <FigureStrip>
-        <Figure label="Seen" spokenLabel="Cards seen" value={String(state.cardsSeen.length)} />
-        <Figure label="In the deck" value={String(sumRankCounts(state.unseen))} />
-        <Figure label="Hands" spokenLabel="Saved hands" value={String(state.holdemHands.length)} />
+        <LabelledFigure
+          label="Seen"
+          spokenLabel="Cards seen"
+          value={String(state.cardsSeen.length)}
+        />
+        <LabelledFigure label="In the deck" value={String(sumRankCounts(state.unseen))} />
+        <LabelledFigure
+          label="Hands"
+          spokenLabel="Saved hands"
+          value={String(state.holdemHands.length)}
+        />
       </FigureStrip>
       <FeltSurface flexGrow={1} padding="$sm" gap="$xs">
         <RecentCards cardsSeen={state.cardsSeen} display="plain" />

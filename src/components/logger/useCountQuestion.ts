@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { isCountCheckDue } from '@/engine/session/countCheckSchedule';
+import { shouldAskForCount } from '@/engine/session/countCheckSchedule';
 import type { LoadedSession } from '@/engine/session/sessionState';
 import { describeCountCheck } from '@/engine/text/blackjackLabels';
 import { useSessionControls } from '@/hooks/useSessionControls';
@@ -41,6 +41,6 @@ export function useCountQuestion(active: LoadedSession): CountQuestion {
     updateSession({ isCountHidden: !current.session.isCountHidden });
   }
 
-  const isDue = isCountCheckDue(active, revealedCardCount);
+  const isDue = shouldAskForCount(active, revealedCardCount);
   return { isDue, isPadOpen, setIsPadOpen, submitCount, toggleCountHidden };
 }

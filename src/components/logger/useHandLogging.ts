@@ -17,7 +17,7 @@ interface HandLogging {
   setPreferredRecipient(recipient: CardRecipient): void;
   logHandCard(card: Card): void;
   startHand(): void;
-  chooseAction(action: Action): void;
+  logDecision(action: Action): void;
 }
 
 export function useHandLogging(): HandLogging {
@@ -39,7 +39,7 @@ export function useHandLogging(): HandLogging {
     if (lastStep?.kind !== 'handStart') recordSteps([HAND_START_STEP]);
   }
 
-  function chooseAction(action: Action): void {
+  function logDecision(action: Action): void {
     const { active } = activeSession.getState();
     const decision = active && getPendingDecision(active);
     if (!decision?.legalActions.includes(action)) return;
@@ -48,5 +48,5 @@ export function useHandLogging(): HandLogging {
     recordSteps([createDecisionStep(input.situation, action, blackjackEvaluator.evaluate(input))]);
   }
 
-  return { preferredRecipient, setPreferredRecipient, logHandCard, startHand, chooseAction };
+  return { preferredRecipient, setPreferredRecipient, logHandCard, startHand, logDecision };
 }

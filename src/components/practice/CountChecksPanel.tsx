@@ -4,7 +4,7 @@ import { XStack } from 'tamagui';
 import { Glyph } from '@/components/common/Glyph';
 import { Panel } from '@/components/common/Panel';
 import { CaptionText, FigureText } from '@/components/common/Typography';
-import type { CountCheck } from '@/engine/session/sessionState';
+import type { GradedCount } from '@/engine/session/sessionState';
 import { describeCountCheck } from '@/engine/text/blackjackLabels';
 
 const MAX_LISTED_MISS_COUNT = 5;
@@ -12,7 +12,7 @@ const MAX_LISTED_MISS_COUNT = 5;
 export function CountChecksPanel({
   checks,
 }: {
-  readonly checks: readonly CountCheck[];
+  readonly checks: readonly GradedCount[];
 }): ReactNode {
   const misses = checks.filter((check) => !check.isCorrect);
   const score = `${checks.length - misses.length} of ${checks.length} right`;

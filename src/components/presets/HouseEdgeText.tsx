@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { CaptionText, FigureText } from '@/components/common/Typography';
 import type { BlackjackRules } from '@/engine/blackjack/rules';
-import { formatSigned } from '@/engine/text/numbers';
+import { formatWithSign } from '@/engine/text/numbers';
 import { useHouseEdge } from '@/hooks/useBlackjackFigures';
 
 export function HouseEdgeText({ rules }: { readonly rules: BlackjackRules }): ReactNode {
@@ -11,7 +11,7 @@ export function HouseEdgeText({ rules }: { readonly rules: BlackjackRules }): Re
     <CaptionText>
       House edge{' '}
       <FigureText size="sm" color="$goldBright">
-        {houseEdge === null ? '…' : `${formatSigned(houseEdge * 100, 2).replace('+', '')}%`}
+        {houseEdge === null ? '…' : `${formatWithSign(houseEdge * 100, 2).replace('+', '')}%`}
       </FigureText>
     </CaptionText>
   );

@@ -3,8 +3,8 @@ import { XStack, YStack } from 'tamagui';
 
 import { SituationCards } from '@/components/blackjack/SituationCards';
 import { CardRow, TaggedCard } from '@/components/cards/CardRow';
-import { DiscardTray } from '@/components/cards/DiscardTray';
-import { Figure, FigureStrip, getSignColor } from '@/components/common/FigureStrip';
+import { DealtCardsTray } from '@/components/cards/DealtCardsTray';
+import { LabelledFigure, FigureStrip, getSignColor } from '@/components/common/FigureStrip';
 import { FigureText, LabelText } from '@/components/common/Typography';
 import { createSituation } from '@/engine/blackjack/actions';
 import { parseCardCodes } from '@/engine/cards/card';
@@ -12,7 +12,7 @@ import { CARDS_PER_DECK, getHiLoTag, sumHiLoTags } from '@/engine/counting/count
 import { createFreshShoeInput } from '@/engine/drills/chartQuiz';
 import { SIX_DECK_PRESET } from '@/engine/presets/preset';
 import { CHOICE_LABELS } from '@/engine/text/blackjackLabels';
-import { formatSigned } from '@/engine/text/numbers';
+import { formatWithSign } from '@/engine/text/numbers';
 import { useBlackjackEvaluation } from '@/hooks/useBlackjackFigures';
 
 const CARDS_BY_TAG = ['2s3h4c5d6s', '7h8c9d', 'TsJhQcKdAs'].map(parseCardCodes);
@@ -30,7 +30,7 @@ export function TagsFigure(): ReactNode {
         return (
           <XStack key={tag} alignItems="center" gap="$sm">
             <FigureText minWidth={40} size="xl" textAlign="center" color={`$${getSignColor(tag)}`}>
-              {formatSigned(tag)}
+              {formatWithSign(tag)}
             </FigureText>
             <CardRow cards={cards} cardWidth={38} />
           </XStack>
@@ -48,7 +48,7 @@ export function RunningCountFigure(): ReactNode {
           <YStack key={index} alignItems="center" gap="$sm">
             <TaggedCard card={card} width={47} />
             <FigureText size="xl" color="$goldBright">
-              {formatSigned(sumHiLoTags(EXAMPLE_RUN.slice(0, index + 1)))}
+              {formatWithSign(sumHiLoTags(EXAMPLE_RUN.slice(0, index + 1)))}
             </FigureText>
           </YStack>
         ))}
@@ -61,16 +61,16 @@ export function RunningCountFigure(): ReactNode {
 export function TrueCountFigure(): ReactNode {
   return (
     <XStack alignItems="center" gap="$lg">
-      <DiscardTray
+      <DealtCardsTray
         dealtCount={4 * CARDS_PER_DECK}
         shoeSize={6 * CARDS_PER_DECK}
         width={124}
         hasDeckMarks
       />
       <FigureStrip flexDirection="column" flexWrap="nowrap" paddingHorizontal="$sm">
-        <Figure label="Running" value="+6" color="positive" />
-        <Figure label="Decks left" value="÷ 2" />
-        <Figure label="True count" value="= +3" color="goldBright" />
+        <LabelledFigure label="Running" value="+6" color="positive" />
+        <LabelledFigure label="Decks left" value="÷ 2" />
+        <LabelledFigure label="True count" value="= +3" color="goldBright" />
       </FigureStrip>
     </XStack>
   );
@@ -86,10 +86,10 @@ export function EvFigure(): ReactNode {
         {(['double', 'hit', 'stand'] as const).map((action) => {
           const ev = actionEvs[action];
           return (
-            <Figure
+            <LabelledFigure
               key={action}
               label={CHOICE_LABELS[action]}
-              value={ev === undefined ? '…' : formatSigned(ev, 2)}
+              value={ev === undefined ? '…' : formatWithSign(ev, 2)}
               color={getSignColor(ev ?? 0)}
             />
           );

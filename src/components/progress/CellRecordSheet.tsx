@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { Button } from '@/components/common/Button';
-import { Figure, FigureStrip } from '@/components/common/FigureStrip';
+import { LabelledFigure, FigureStrip } from '@/components/common/FigureStrip';
 import { CaptionText } from '@/components/common/Typography';
 import { formatCellKey, type CellAddress } from '@/engine/blackjack/chartCell';
 import type { CellRecord } from '@/engine/progress/strategyProgress';
@@ -39,9 +39,9 @@ export function CellRecordSheet({
     >
       {record ? (
         <FigureStrip>
-          <Figure label="Played" value={formatInteger(record.attemptCount)} />
-          <Figure label="Missed" value={formatInteger(record.missCount)} />
-          <Figure
+          <LabelledFigure label="Played" value={formatInteger(record.attemptCount)} />
+          <LabelledFigure label="Missed" value={formatInteger(record.missCount)} />
+          <LabelledFigure
             label="EV lost"
             value={formatEvMagnitude(record.evLost)}
             color={record.evLost > 0 ? 'negative' : 'text'}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
-import { Figure, FigureStrip } from '@/components/common/FigureStrip';
+import { LabelledFigure, FigureStrip } from '@/components/common/FigureStrip';
 import { Panel } from '@/components/common/Panel';
 import { BusyMessage, StatusMessage } from '@/components/common/StatusMessage';
 import { deriveStrategyProgress } from '@/engine/progress/strategyProgress';
@@ -54,9 +54,9 @@ export function StrategyProgressView({
     <>
       {handCount > 0 && (
         <FigureStrip>
-          <Figure label="Hands" value={formatInteger(handCount)} />
-          <Figure label="Accuracy" value={formatAccuracy(accuracy)} />
-          <Figure
+          <LabelledFigure label="Hands" value={formatInteger(handCount)} />
+          <LabelledFigure label="Accuracy" value={formatAccuracy(accuracy)} />
+          <LabelledFigure
             label="Lost per 100"
             spokenLabel="Bets lost per 100 hands"
             value={evLostPer100 === null ? '–' : formatBets(evLostPer100)}

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/common/Button';
-import { Figure, FigureStrip } from '@/components/common/FigureStrip';
+import { LabelledFigure, FigureStrip } from '@/components/common/FigureStrip';
 import { Screen } from '@/components/common/Screen';
 import { TextField } from '@/components/common/TextField';
 import { ToolButton } from '@/components/common/ToolButton';
@@ -83,13 +83,13 @@ function RangePicker({ seatIndex }: RangePickerProps): ReactNode {
           onBlur={finishTyping}
         />
         <FigureStrip>
-          <Figure
+          <LabelledFigure
             label="Selected"
             value={formatPercentage(getRangePercent(range, variant))}
             color="goldBright"
           />
-          <Figure label="Combos" value={formatInteger(countRangeCombos(range, variant))} />
-          <Figure label="Unblocked" value={formatInteger(unblockedCount)} />
+          <LabelledFigure label="Combos" value={formatInteger(countRangeCombos(range, variant))} />
+          <LabelledFigure label="Unblocked" value={formatInteger(unblockedCount)} />
         </FigureStrip>
         <RangeGrid range={range} variant={variant} onEdit={handleEdit} />
         <TopPercentSlider range={range} variant={variant} onEdit={handleEdit} />

@@ -10,7 +10,7 @@ import { CaptionText, LabelText } from '@/components/common/Typography';
 import { SavedHandRow } from '@/components/holdem/SavedHandRow';
 import type { RulePreset } from '@/engine/presets/preset';
 import type { Hand } from '@/engine/session/hand';
-import type { CountCheck } from '@/engine/session/sessionState';
+import type { GradedCount } from '@/engine/session/sessionState';
 import type { TimelineEntry } from '@/engine/session/timeline';
 import { describeCountCheck } from '@/engine/text/blackjackLabels';
 
@@ -23,7 +23,7 @@ interface TimelineRowProps {
   onDeleteHand(stepIndex: number): void;
 }
 
-function CountCheckEntry({ check }: { readonly check: CountCheck }): ReactNode {
+function CountCheckEntry({ check }: { readonly check: GradedCount }): ReactNode {
   const { glyph, color } = VERDICT_STYLES[check.isCorrect ? 'correct' : 'error'];
   return (
     <Panel gap="$xs" padding="$md" backgroundColor="$sheet">

@@ -6,7 +6,7 @@ import { getExtent } from '@/components/graphs/graphGeometry';
 import { LineGraph } from '@/components/graphs/LineGraph';
 import { traceTrueCount } from '@/engine/session/countTrace';
 import type { LoadedSession } from '@/engine/session/sessionState';
-import { formatQuantity, formatSigned, formatTrueCount } from '@/engine/text/numbers';
+import { formatQuantity, formatWithSign, formatTrueCount } from '@/engine/text/numbers';
 
 /** Wide enough that every tick is a whole count. */
 const MIN_EXTENT = { min: -2, max: 2 };
@@ -33,7 +33,7 @@ export function TrueCountPanel({ loaded }: { readonly loaded: LoadedSession }): 
         description={`True count over ${cardsText}: ${rangeText}, with ${formatQuantity(errors.length, 'wrong play')}`}
         points={trueCounts.map((trueCount, position) => ({ x: position, y: trueCount }))}
         minExtent={MIN_EXTENT}
-        formatTick={formatSigned}
+        formatTick={formatWithSign}
         xLabels={[
           { x: 0, text: 'Start', anchor: 'start' },
           { x: cardCount, text: cardsText, anchor: 'end' },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Figure, FigureStrip } from '@/components/common/FigureStrip';
+import { LabelledFigure, FigureStrip } from '@/components/common/FigureStrip';
 import type { SessionSummary } from '@/engine/session/summary';
 import { formatAccuracy, formatInteger } from '@/engine/text/numbers';
 
@@ -9,12 +9,12 @@ import { formatErrorEv } from './errorEvText';
 export function SessionFigures({ summary }: { readonly summary: SessionSummary }): ReactNode {
   return (
     <FigureStrip>
-      <Figure label="Cards" value={formatInteger(summary.cardCount)} />
-      <Figure label="Hands" value={formatInteger(summary.handCount)} />
+      <LabelledFigure label="Cards" value={formatInteger(summary.cardCount)} />
+      <LabelledFigure label="Hands" value={formatInteger(summary.handCount)} />
       {summary.game === 'blackjack' && (
         <>
-          <Figure label="Accuracy" value={formatAccuracy(summary.accuracy)} />
-          <Figure
+          <LabelledFigure label="Accuracy" value={formatAccuracy(summary.accuracy)} />
+          <LabelledFigure
             label="Error EV"
             value={formatErrorEv(summary)}
             color={summary.errorEv > 0 ? 'negative' : 'text'}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View, XStack, YStack } from 'tamagui';
 
 import { ErrorText } from '@/components/common/ErrorText';
-import { Figure, FigureStrip } from '@/components/common/FigureStrip';
+import { LabelledFigure, FigureStrip } from '@/components/common/FigureStrip';
 import { Glyph, type GlyphName } from '@/components/common/Glyph';
 import { CaptionText, StrongText } from '@/components/common/Typography';
 import { formatInteger, formatQuantity } from '@/engine/text/numbers';
@@ -51,7 +51,7 @@ export function TransferReport({
       {counts && (
         <FigureStrip>
           {COUNT_LABELS.map(([name, label]) => (
-            <Figure
+            <LabelledFigure
               key={name}
               label={label}
               value={formatInteger(counts[name])}

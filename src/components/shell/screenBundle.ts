@@ -13,7 +13,7 @@ export { PresetListScreen } from '@/components/presets/PresetListScreen';
 export { PrimerScreen } from '@/components/primer/PrimerScreen';
 export { ProgressScreen } from '@/components/progress/ProgressScreen';
 export { RangePickerScreen } from '@/components/range/RangePickerScreen';
-export { ReviewScreen } from '@/components/review/ReviewScreen';
+export { SessionReviewScreen } from '@/components/review/SessionReviewScreen';
 export { SessionNotesScreen } from '@/components/review/SessionNotesScreen';
 export { PreferencesScreen } from '@/components/settings/PreferencesScreen';
 export { TableScreen } from '@/components/table/TableScreen';

@@ -4,16 +4,16 @@ import { CardRow } from '@/components/cards/CardRow';
 import { FeltSurface } from '@/components/cards/FeltSurface';
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { Button } from '@/components/common/Button';
-import { Figure, FigureStrip, getSignColor } from '@/components/common/FigureStrip';
+import { LabelledFigure, FigureStrip, getSignColor } from '@/components/common/FigureStrip';
 import { HeadingText, StrongText } from '@/components/common/Typography';
-import type { CountCheck, LoadedSession } from '@/engine/session/sessionState';
+import type { GradedCount, LoadedSession } from '@/engine/session/sessionState';
 import { getCountRecap } from '@/engine/table/countRecap';
 import { describeCountCheck } from '@/engine/text/blackjackLabels';
-import { formatSigned } from '@/engine/text/numbers';
+import { formatWithSign } from '@/engine/text/numbers';
 
 interface CountRecapSheetProps {
   readonly active: LoadedSession;
-  readonly check: CountCheck;
+  readonly check: GradedCount;
   readonly isOpen: boolean;
   onClose(): void;
 }
@@ -37,11 +37,14 @@ export function CountRecapSheet({
         {describeCountCheck(check)}
       </StrongText>
       <FigureStrip>
-        <Figure label="Before" value={formatSigned(startCount)} />
-        <Figure label="These cards" value={formatSigned(check.actualCount - startCount)} />
-        <Figure
+        <LabelledFigure label="Before" value={formatWithSign(startCount)} />
+        <LabelledFigure
+          label="These cards"
+          value={formatWithSign(check.actualCount - startCount)}
+        />
+        <LabelledFigure
           label="Count now"
-          value={formatSigned(check.actualCount)}
+          value={formatWithSign(check.actualCount)}
           color={getSignColor(check.actualCount)}
         />
       </FigureStrip>

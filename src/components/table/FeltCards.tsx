@@ -6,7 +6,7 @@ import { getSignColor } from '@/components/common/FigureStrip';
 import { DealtCardMotion, type CardPose } from '@/components/motion/DealtCardMotion';
 import type { Card } from '@/engine/cards/card';
 import { getHiLoTag } from '@/engine/counting/counts';
-import { formatSigned } from '@/engine/text/numbers';
+import { formatWithSign } from '@/engine/text/numbers';
 import { FONT_FAMILY } from '@/theme/fonts';
 import { FONT_SIZE, RADIUS } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
@@ -42,7 +42,7 @@ function HiLoBadge({ card, box }: { readonly card: Card; readonly box: Box }): R
           { fontSize: Math.min(height * 0.85, FONT_SIZE.xs), lineHeight: height },
         ]}
       >
-        {formatSigned(tag)}
+        {formatWithSign(tag)}
       </Text>
     </View>
   );

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import { CountPad } from '@/components/blackjack/CountPad';
 import { HandCheckSheet } from '@/components/blackjack/HandCheckSheet';
+import { NumberKeypad } from '@/components/blackjack/NumberKeypad';
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { Screen } from '@/components/common/Screen';
 import { EndSessionButton } from '@/components/sessions/EndSessionButton';
@@ -100,7 +100,7 @@ export function PracticeTable({ active, config }: PracticeTableProps): ReactNode
         onClose={closeSheet}
       />
       <BottomSheet title="Running count?" isOpen={openSheet === 'count'} onClose={closeSheet}>
-        <CountPad onSubmit={submitCount} />
+        <NumberKeypad onSubmit={submitCount} />
       </BottomSheet>
       {wrongCheck && helpLevel === 'coached' && (
         <CountRecapSheet

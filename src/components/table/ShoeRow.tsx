@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CountFigures } from '@/components/blackjack/CountFigures';
-import { DiscardTray } from '@/components/cards/DiscardTray';
-import { Figure, FigureStrip } from '@/components/common/FigureStrip';
+import { DealtCardsTray } from '@/components/cards/DealtCardsTray';
+import { LabelledFigure, FigureStrip } from '@/components/common/FigureStrip';
 import { getDecksRemaining } from '@/engine/counting/counts';
 import { sumRankCounts } from '@/engine/shoe/shoe';
 import { getCutCardIndex, isCutCardReached } from '@/engine/table/tableRequest';
@@ -26,7 +26,7 @@ export function ShoeRow({ view }: { readonly view: TableView }): ReactNode {
   const isCountHidden = table.setup.helpLevel !== 'guided';
   return (
     <View style={styles.row}>
-      <DiscardTray
+      <DealtCardsTray
         dealtCount={countDiscards(view)}
         shoeSize={shoeSize}
         width={CORNER_WIDTH}
@@ -39,12 +39,12 @@ export function ShoeRow({ view }: { readonly view: TableView }): ReactNode {
         backgroundColor="$shade"
       >
         {isCountHidden ? (
-          <Figure label="Running" spokenLabel="Running count" value={null} />
+          <LabelledFigure label="Running" spokenLabel="Running count" value={null} />
         ) : (
           <CountFigures shoe={state} isCountHidden={false} />
         )}
         {(isCountHidden || fontScale <= MAX_THREE_FIGURE_FONT_SCALE) && (
-          <Figure
+          <LabelledFigure
             label="Decks"
             spokenLabel="Decks left"
             value={getDecksRemaining(sumRankCounts(state.unseen)).toFixed(2)}

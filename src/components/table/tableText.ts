@@ -9,7 +9,7 @@ import { isDealingDiscards, type TableState } from '@/engine/table/tableState';
 import type { TableEvent } from '@/engine/table/tableView';
 import { CHOICE_LABELS, describeHand, VERDICT_LABELS } from '@/engine/text/blackjackLabels';
 import { rankActionEvs } from '@/engine/text/chartExplanation';
-import { formatEvMagnitude, formatPercent, formatSigned } from '@/engine/text/numbers';
+import { formatEvMagnitude, formatPercent, formatWithSign } from '@/engine/text/numbers';
 import type { ColorName } from '@/theme/palette';
 
 export const HELP_LEVEL_LABELS: Readonly<Record<HelpLevel, string>> = {
@@ -68,8 +68,8 @@ export function getEventNotice(event: TableEvent | null, helpLevel: HelpLevel): 
   const { isCorrect, actualCount, enteredCount } = event.check;
   return {
     ...VERDICT_STYLES[isCorrect ? 'correct' : 'error'],
-    title: isCorrect ? 'Correct' : `Wrong. You said ${formatSigned(enteredCount)}`,
-    detail: `The running count is ${formatSigned(actualCount)}`,
+    title: isCorrect ? 'Correct' : `Wrong. You said ${formatWithSign(enteredCount)}`,
+    detail: `The running count is ${formatWithSign(actualCount)}`,
   };
 }
 

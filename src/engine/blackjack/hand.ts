@@ -7,13 +7,13 @@ export interface HandTotal {
 }
 
 // prettier-ignore
-const CARD_VALUES: Readonly<Record<Rank, number>> = {
+const VALUES_BY_RANK: Readonly<Record<Rank, number>> = {
   A: 1, 2: 2, 3: 3, 4: 4, 5: 5, 6: 6, 7: 7, 8: 8, 9: 9, T: 10, J: 10, Q: 10, K: 10,
 };
 
 /** Returns 1 for an ace and 10 for any ten-value card. */
 export function getCardValue(card: Card): number {
-  return CARD_VALUES[card.rank];
+  return VALUES_BY_RANK[card.rank];
 }
 
 export function getHandTotal(cards: readonly Card[]): HandTotal {

@@ -4,7 +4,7 @@ import { sumHiLoTags } from '../counting/counts';
 import { pickInteger, pickItem, shuffleItems, type RandomSource } from '../random/random';
 import { createCardStep, type Step } from '../session/step';
 import { buildShoe } from '../shoe/shoe';
-import { formatSigned } from '../text/numbers';
+import { formatWithSign } from '../text/numbers';
 import { describeCardRange } from './countReplay';
 import { gradeText, type DrillOutcome } from './drillSession';
 
@@ -100,7 +100,7 @@ export function gradeCountRun(
     const cards = flashes.slice(startIndex, flashCount).flat();
     steps.push(...cards.map((card) => createCardStep(card)), { kind: 'countCheck', enteredCount });
     const prompt = describeCardRange(startIndex * cardsPerFlash, flashCount * cardsPerFlash);
-    return gradeText(prompt, formatSigned(enteredCount), formatSigned(runningCount));
+    return gradeText(prompt, formatWithSign(enteredCount), formatWithSign(runningCount));
   });
   return {
     answers,

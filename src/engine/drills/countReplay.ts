@@ -1,6 +1,6 @@
 import type { Card } from '../cards/card';
 import { getHiLoTag } from '../counting/counts';
-import type { CountCheck, LoadedSession } from '../session/sessionState';
+import type { GradedCount, LoadedSession } from '../session/sessionState';
 
 export interface ReplayCard {
   readonly card: Card;
@@ -12,7 +12,7 @@ export interface ReplayCard {
 export interface ReplaySegment {
   readonly label: string;
   readonly cards: readonly ReplayCard[];
-  readonly check: CountCheck;
+  readonly check: GradedCount;
 }
 
 /** Names the cards from `startIndex` up to but excluding `endIndex`, numbered from 1. */

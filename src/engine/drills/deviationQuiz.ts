@@ -4,7 +4,7 @@ import { SIX_DECK_PRESET } from '../presets/preset';
 import { pickInteger, pickItem, shuffleItems, type RandomSource } from '../random/random';
 import type { Choice } from '../session/hand';
 import { CHOICE_LABELS } from '../text/blackjackLabels';
-import { formatSigned } from '../text/numbers';
+import { formatWithSign } from '../text/numbers';
 import { dealCellSituation } from './cellHands';
 import { describeDeviationHand, type CountDeviation, type DealerRule } from './deviationTable';
 import type { DrillAnswer } from './drillResult';
@@ -62,7 +62,7 @@ export function gradeDeviationAnswer(
   choice: Choice,
 ): DrillAnswer {
   const expected = trueCount >= index ? deviation.play : deviation.basePlay;
-  const prompt = `${describeDeviationHand(deviation)} at ${formatSigned(trueCount)} (index ${formatSigned(index)})`;
+  const prompt = `${describeDeviationHand(deviation)} at ${formatWithSign(trueCount)} (index ${formatWithSign(index)})`;
   return {
     ...gradeText(prompt, CHOICE_LABELS[choice], CHOICE_LABELS[expected]),
     cardCodes: formatAnswerCards(situation.playerCards, [situation.dealerUp]),
@@ -71,5 +71,5 @@ export function gradeDeviationAnswer(
 
 export function explainDeviation({ deviation, index }: DeviationQuestion): string {
   const baseLabel = CHOICE_LABELS[deviation.basePlay].toLowerCase();
-  return `${CHOICE_LABELS[deviation.play]} at ${formatSigned(index)} or higher; otherwise ${baseLabel}.`;
+  return `${CHOICE_LABELS[deviation.play]} at ${formatWithSign(index)} or higher; otherwise ${baseLabel}.`;
 }

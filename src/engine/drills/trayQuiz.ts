@@ -1,6 +1,6 @@
 import { CARDS_PER_DECK, getTrueCount } from '../counting/counts';
 import { pickInteger, pickItem, type RandomSource } from '../random/random';
-import { formatSigned } from '../text/numbers';
+import { formatWithSign } from '../text/numbers';
 import type { DrillAnswer } from './drillResult';
 import { gradeText } from './drillSession';
 
@@ -61,13 +61,17 @@ export function dealTrayQuestions(
     const tray = { shoeDecks, dealtCount, decksLeft, runningCount };
     return [
       { ...tray, step: 'estimate', choices: deckChoices.map(formatDeckFraction) },
-      { ...tray, step: 'convert', choices: TRUE_COUNT_CHOICES.map((count) => formatSigned(count)) },
+      {
+        ...tray,
+        step: 'convert',
+        choices: TRUE_COUNT_CHOICES.map((count) => formatWithSign(count)),
+      },
     ];
   });
 }
 
 function describeDivision({ runningCount, decksLeft }: TrayQuestion): string {
-  return `${formatSigned(runningCount)} ÷ ${formatDeckFraction(decksLeft)}`;
+  return `${formatWithSign(runningCount)} ÷ ${formatDeckFraction(decksLeft)}`;
 }
 
 function describeDealtDecks({ shoeDecks, decksLeft }: TrayQuestion): string {
@@ -81,7 +85,7 @@ export function gradeTrayAnswer(question: TrayQuestion, choice: string): DrillAn
     const prompt = `Decks left, with ${describeDealtDecks(question)} dealt`;
     return gradeText(prompt, choice, formatDeckFraction(decksLeft));
   }
-  const expected = formatSigned(getWholeTrueCount(runningCount, decksLeft));
+  const expected = formatWithSign(getWholeTrueCount(runningCount, decksLeft));
   return gradeText(`True count of ${describeDivision(question)}`, choice, expected);
 }
 
@@ -89,7 +93,7 @@ export function explainTrayAnswer(question: TrayQuestion): string {
   if (question.step === 'estimate') return `The tray holds ${describeDealtDecks(question)} decks.`;
   const quotient = question.runningCount / question.decksLeft;
   const result = Number.isInteger(quotient)
-    ? formatSigned(quotient)
-    : `${formatSigned(quotient, 2)}, rounded down`;
+    ? formatWithSign(quotient)
+    : `${formatWithSign(quotient, 2)}, rounded down`;
   return `${describeDivision(question)} = ${result}.`;
 }

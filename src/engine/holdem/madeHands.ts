@@ -7,7 +7,7 @@ import { FLOP_SIZE } from './scenario';
 
 const HAND_SIZE = 5;
 
-const RANK_NAMES: Readonly<Record<Rank, string>> = {
+const RANK_WORDS: Readonly<Record<Rank, string>> = {
   2: 'two',
   3: 'three',
   4: 'four',
@@ -46,7 +46,7 @@ export interface MadeHand {
 }
 
 function getPluralName(rank: Rank): string {
-  return rank === '6' ? 'sixes' : `${RANK_NAMES[rank]}s`;
+  return rank === '6' ? 'sixes' : `${RANK_WORDS[rank]}s`;
 }
 
 function sortBySignificance(cards: readonly SuitedCard[]): SuitedCard[] {
@@ -66,7 +66,7 @@ function getHandName(category: HandCategory, sortedCards: readonly SuitedCard[])
   if (category === 'straightFlush' && mainRank === 'A') return 'Royal flush';
   switch (category) {
     case 'highCard':
-      return `${categoryName}, ${RANK_NAMES[mainRank]}`;
+      return `${categoryName}, ${RANK_WORDS[mainRank]}`;
     case 'pair':
       return `${categoryName} of ${getPluralName(mainRank)}`;
     case 'twoPair':
@@ -79,7 +79,7 @@ function getHandName(category: HandCategory, sortedCards: readonly SuitedCard[])
     case 'straight':
     case 'flush':
     case 'straightFlush':
-      return `${categoryName}, ${RANK_NAMES[mainRank]} high`;
+      return `${categoryName}, ${RANK_WORDS[mainRank]} high`;
   }
 }
 

@@ -9,7 +9,7 @@ const MAX_CARD_INTERVAL = 18;
  * not reset it. It starts at the last count check, or at `revealedCardCount` if that is later:
  * the value of `state.cardCount` when the user last saw the count.
  */
-export function isCountCheckDue(
+export function shouldAskForCount(
   { session, state }: LoadedSession,
   revealedCardCount: number,
 ): boolean {

@@ -14,7 +14,7 @@ import type { Session } from './session';
 import type { SavedEquity, Step } from './step';
 import { assertGradedStepIsPossible } from './stepValidation';
 
-export interface CountCheck {
+export interface GradedCount {
   readonly stepIndex: number;
   readonly enteredCount: number;
   readonly actualCount: number;
@@ -41,7 +41,7 @@ export interface SessionState extends ShoeState {
   readonly cardCount: number;
   readonly hands: readonly Hand[];
   readonly holdemHands: readonly HoldemHand[];
-  readonly countChecks: readonly CountCheck[];
+  readonly countChecks: readonly GradedCount[];
 }
 
 export interface LoadedSession {
@@ -61,7 +61,7 @@ interface StateDraft extends ShoeDraft {
   cardCount: number;
   hands: Hand[];
   holdemHands: HoldemHand[];
-  countChecks: CountCheck[];
+  countChecks: GradedCount[];
 }
 
 function createShoeDraft(config: ShoeConfig): ShoeDraft {

@@ -48,7 +48,7 @@ export interface ShuffleStep {
   readonly cardsInPlay: readonly Card[];
 }
 
-export interface CountCheckStep {
+export interface EnteredCountStep {
   readonly kind: 'countCheck';
   readonly enteredCount: number;
 }
@@ -69,7 +69,7 @@ export type Step =
   | DecisionStep
   | InsuranceStep
   | ShuffleStep
-  | CountCheckStep
+  | EnteredCountStep
   | HoldemHandStep;
 
 export const HAND_START_STEP: HandStartStep = { kind: 'handStart' };

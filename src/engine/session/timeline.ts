@@ -1,6 +1,6 @@
 import type { Card } from '../cards/card';
 import type { Hand } from './hand';
-import type { CountCheck, LoadedSession } from './sessionState';
+import type { GradedCount, LoadedSession } from './sessionState';
 import type { SavedEquity, Step } from './step';
 import { isErrorHand } from './summary';
 
@@ -13,7 +13,7 @@ const MAX_CARDS_PER_ENTRY = 24;
 export type TimelineEntry = { readonly stepIndex: number } & (
   | { readonly kind: 'hand'; readonly hand: Hand; readonly handNumber: number }
   | { readonly kind: 'holdemHand'; readonly hand: SavedEquity; readonly handNumber: number }
-  | { readonly kind: 'countCheck'; readonly check: CountCheck }
+  | { readonly kind: 'countCheck'; readonly check: GradedCount }
   | { readonly kind: 'cards'; readonly cards: readonly Card[] }
   | { readonly kind: 'shuffle' }
 );

@@ -1,5 +1,5 @@
 import type { Card } from '../cards/card';
-import type { CountCheck, LoadedSession } from '../session/sessionState';
+import type { GradedCount, LoadedSession } from '../session/sessionState';
 
 /** The cards between the last count that was known to be right and a count check. */
 export interface CountRecap {
@@ -8,7 +8,7 @@ export interface CountRecap {
   readonly cards: readonly Card[];
 }
 
-export function getCountRecap({ session, state }: LoadedSession, check: CountCheck): CountRecap {
+export function getCountRecap({ session, state }: LoadedSession, check: GradedCount): CountRecap {
   const correctCheck = state.countChecks.findLast(
     ({ isCorrect, stepIndex }) => isCorrect && stepIndex < check.stepIndex,
   );

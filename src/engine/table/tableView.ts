@@ -2,7 +2,7 @@ import { isNatural } from '../blackjack/actions';
 import type { Hand } from '../session/hand';
 import {
   applySteps,
-  type CountCheck,
+  type GradedCount,
   type LoadedSession,
   type SessionState,
 } from '../session/sessionState';
@@ -15,7 +15,7 @@ import { applyTableStep, type TableState } from './tableState';
 /** The latest event of the round that the table can comment on. */
 export type TableEvent =
   | { readonly kind: 'hand'; readonly hand: Hand }
-  | { readonly kind: 'countCheck'; readonly check: CountCheck }
+  | { readonly kind: 'countCheck'; readonly check: GradedCount }
   | { readonly kind: 'shuffle'; readonly isMidRound: boolean };
 
 export type PeekResult = 'noBlackjack' | 'insuranceLost' | 'insuranceWon';

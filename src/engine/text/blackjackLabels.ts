@@ -3,8 +3,8 @@ import type { EstimateReason } from '../blackjack/evaluation';
 import { getHandTotal } from '../blackjack/hand';
 import type { Card } from '../cards/card';
 import type { Choice, Hand, Verdict } from '../session/hand';
-import type { CountCheck } from '../session/sessionState';
-import { formatSigned } from './numbers';
+import type { GradedCount } from '../session/sessionState';
+import { formatWithSign } from './numbers';
 
 export const CHOICE_LABELS: Readonly<Record<Choice, string>> = {
   hit: 'Hit',
@@ -61,8 +61,8 @@ export function describeWrongChoice({ action, correctAction }: Hand): string {
   return `${CHOICE_LABELS[action]} instead of ${CHOICE_LABELS[correctAction].toLowerCase()}`;
 }
 
-export function describeCountCheck({ enteredCount, actualCount, isCorrect }: CountCheck): string {
+export function describeCountCheck({ enteredCount, actualCount, isCorrect }: GradedCount): string {
   return isCorrect
-    ? `Correct: the running count was ${formatSigned(actualCount)}.`
-    : `You said ${formatSigned(enteredCount)}, but the running count was ${formatSigned(actualCount)}.`;
+    ? `Correct: the running count was ${formatWithSign(actualCount)}.`
+    : `You said ${formatWithSign(enteredCount)}, but the running count was ${formatWithSign(actualCount)}.`;
 }

@@ -7,7 +7,7 @@ const COURT_RANK_NAMES: Partial<Record<Rank, string>> = {
   A: 'Ace',
 };
 
-export const SUIT_NAMES: Readonly<Record<Suit, string>> = {
+export const SUIT_WORDS: Readonly<Record<Suit, string>> = {
   s: 'spades',
   h: 'hearts',
   d: 'diamonds',
@@ -22,5 +22,5 @@ export function formatRank(rank: Rank): string {
 /** The spoken name: "Ace of spades", or "Ace" for a card with no suit. */
 export function describeCard({ rank, suit }: Card): string {
   const rankName = COURT_RANK_NAMES[rank] ?? formatRank(rank);
-  return suit === null ? rankName : `${rankName} of ${SUIT_NAMES[suit]}`;
+  return suit === null ? rankName : `${rankName} of ${SUIT_WORDS[suit]}`;
 }

@@ -3,19 +3,19 @@ const EV_DECIMAL_COUNT = 4;
 const PROBABILITY_TOLERANCE = 1e-12;
 
 /** Returns "+3", "−0.5" or "0". A value that rounds to zero has no sign. */
-export function formatSigned(value: number, decimalCount = 0): string {
+export function formatWithSign(value: number, decimalCount = 0): string {
   const magnitude = Math.abs(value).toFixed(decimalCount);
   if (Number(magnitude) === 0) return magnitude;
   return (value > 0 ? '+' : MINUS_SIGN) + magnitude;
 }
 
 export function formatTrueCount(trueCount: number): string {
-  return trueCount === 0 ? '0' : formatSigned(trueCount, 1);
+  return trueCount === 0 ? '0' : formatWithSign(trueCount, 1);
 }
 
 /** `ev` is in units of the initial bet. */
 export function formatEv(ev: number): string {
-  return formatSigned(ev, EV_DECIMAL_COUNT);
+  return formatWithSign(ev, EV_DECIMAL_COUNT);
 }
 
 /** For a loss or gain whose direction the surrounding text states. */

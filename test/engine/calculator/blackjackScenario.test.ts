@@ -13,7 +13,7 @@ import { formatCardCodes, parseCardCodes } from '@/engine/cards/card';
 import { SINGLE_DECK_PRESET, SIX_DECK_PRESET } from '@/engine/presets/preset';
 import { sumRankCounts } from '@/engine/shoe/shoe';
 
-import { chooseAction, createEmptySession, logCards, logHand } from '../../support/sessionBuilders';
+import { logDecision, createEmptySession, logCards, logHand } from '../../support/sessionBuilders';
 
 function enterRanks(codes: string, draft = EMPTY_BLACKJACK_DRAFT) {
   return parseCardCodes(codes).reduce((current, { rank }) => enterRank(current, rank), draft);
@@ -64,7 +64,7 @@ test('removed cards do not apply to a session shoe', () => {
 });
 
 test('a logged split hand keeps its split count', () => {
-  const splitSession = chooseAction(logHand(createEmptySession(), '886'), 'split');
+  const splitSession = logDecision(logHand(createEmptySession(), '886'), 'split');
   const { situation } = buildSessionScenario(enterRanks('836'), logCards(splitSession, '3'));
   expect(situation?.splitHandCount).toBe(2);
 });

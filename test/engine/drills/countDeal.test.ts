@@ -24,7 +24,7 @@ const ONE_DECK: CountDealOptions = {
 };
 
 /** Answers every stop correctly, except for the one at `wrongStopIndex`. */
-function playRun(options: CountDealOptions, seed: number, wrongStopIndex = -1) {
+function createGradedRun(options: CountDealOptions, seed: number, wrongStopIndex = -1) {
   const random = createSeededRandom(seed);
   const deal = dealCountRun(options, random);
   const counts = deal.stops.map(
@@ -45,7 +45,7 @@ function playRun(options: CountDealOptions, seed: number, wrongStopIndex = -1) {
   };
 }
 
-function assertForAnyRun(checkRun: (run: ReturnType<typeof playRun>) => void) {
+function assertForAnyRun(checkRun: (run: ReturnType<typeof createGradedRun>) => void) {
   const anyOptions = fc.record({
     deckCount: fc.constantFrom(...DECK_COUNTS),
     variant: fc.constantFrom(...DECK_VARIANTS),
@@ -53,7 +53,9 @@ function assertForAnyRun(checkRun: (run: ReturnType<typeof playRun>) => void) {
     hasStops: fc.boolean(),
   });
   fc.assert(
-    fc.property(anyOptions, fc.integer(), (options, seed) => checkRun(playRun(options, seed))),
+    fc.property(anyOptions, fc.integer(), (options, seed) =>
+      checkRun(createGradedRun(options, seed)),
+    ),
     { seed: 1 },
   );
 }
@@ -129,7 +131,7 @@ test('a run is unchanged by storage', () => {
 });
 
 test('items counts the questions asked', () => {
-  const { deal, session } = playRun(ONE_DECK, 1, 1);
+  const { deal, session } = createGradedRun(ONE_DECK, 1, 1);
   expect(session.drill).toMatchObject({
     items: deal.stops.length,
     correctCount: deal.stops.length - 1,
@@ -137,12 +139,12 @@ test('items counts the questions asked', () => {
 });
 
 test('the replay marks only the segment before a wrong answer', () => {
-  const segments = listReplaySegments(replaySession(playRun(ONE_DECK, 1, 1).session));
+  const segments = listReplaySegments(replaySession(createGradedRun(ONE_DECK, 1, 1).session));
   expect(segments.filter(({ check }) => !check.isCorrect)).toEqual([segments[1]]);
 });
 
 test('a self-paced run scores its mean seconds per flash', () => {
-  expect(playRun(ONE_DECK, 1).session.drill?.score).toBe(0.45);
+  expect(createGradedRun(ONE_DECK, 1).session.drill?.score).toBe(0.45);
 });
 
 test.each([

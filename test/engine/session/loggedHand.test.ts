@@ -8,12 +8,12 @@ import {
 import { extendSession } from '@/engine/session/sessionState';
 import { FULL_SHUFFLE_STEP } from '@/engine/session/step';
 
-import { chooseAction, createEmptySession, logCards, logHand } from '../../support/sessionBuilders';
+import { logDecision, createEmptySession, logCards, logHand } from '../../support/sessionBuilders';
 
 /** Each play is an action and the cards logged after it. */
 function playHand(codes: string, ...plays: [Action, string][]) {
   return plays.reduce(
-    (loaded, [action, drawnCodes]) => logCards(chooseAction(loaded, action), drawnCodes),
+    (loaded, [action, drawnCodes]) => logCards(logDecision(loaded, action), drawnCodes),
     logHand(createEmptySession(), codes),
   );
 }

@@ -3,9 +3,9 @@ import { deleteHand } from '@/engine/session/session';
 import { extendSession, isPenetrationReached, replaySession } from '@/engine/session/sessionState';
 import { FULL_SHUFFLE_STEP } from '@/engine/session/step';
 
-import { chooseAction, createEmptySession, logCards, logHand } from '../../support/sessionBuilders';
+import { logDecision, createEmptySession, logCards, logHand } from '../../support/sessionBuilders';
 
-const sessionWithHand = chooseAction(logHand(createEmptySession(), '656'), 'stand');
+const sessionWithHand = logDecision(logHand(createEmptySession(), '656'), 'stand');
 
 test('the cards of a hand enter the count and leave the shoe once', () => {
   expect(sessionWithHand.state).toMatchObject({ runningCount: 3, unseen: { 5: 23, 6: 22 } });

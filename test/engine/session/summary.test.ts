@@ -6,7 +6,7 @@ import { extendSession } from '@/engine/session/sessionState';
 import { summarizeSession } from '@/engine/session/summary';
 
 import {
-  chooseAction,
+  logDecision,
   createEmptySession,
   gradePendingDecision,
   logCards,
@@ -14,7 +14,7 @@ import {
 } from '../../support/sessionBuilders';
 
 const tenRichShoe = logCards(createEmptySession(), '23456'.repeat(4));
-const standOnSixteen = chooseAction(logHand(tenRichShoe, 'T6T'), 'stand');
+const standOnSixteen = logDecision(logHand(tenRichShoe, 'T6T'), 'stand');
 
 test('an off-chart play that beats the chart has a negative evLoss', () => {
   const [hand] = standOnSixteen.state.hands;
@@ -27,7 +27,7 @@ test('a play that is better for the shoe does not lower accuracy', () => {
 });
 
 test('a gain is not netted against errors', () => {
-  const loaded = chooseAction(logHand(standOnSixteen, '656'), 'stand');
+  const loaded = logDecision(logHand(standOnSixteen, '656'), 'stand');
   expect(summarizeSession(loaded).errorEv).toBe(loaded.state.hands[1].evLoss);
 });
 

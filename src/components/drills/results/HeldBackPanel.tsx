@@ -5,7 +5,7 @@ import { Panel } from '@/components/common/Panel';
 import { CaptionText } from '@/components/common/Typography';
 import type { Card } from '@/engine/cards/card';
 import { sumHiLoTags } from '@/engine/counting/counts';
-import { formatSigned } from '@/engine/text/numbers';
+import { formatWithSign } from '@/engine/text/numbers';
 
 interface HeldBackPanelProps {
   readonly cards: readonly Card[];
@@ -18,8 +18,8 @@ export function HeldBackPanel({ cards, finalCount }: HeldBackPanelProps): ReactN
   return (
     <Panel heading="Held back">
       <CaptionText>
-        These {cards.length} cards were not dealt. They count {formatSigned(tagSum)}, so all the
-        cards together come to {formatSigned(finalCount + tagSum)}.
+        These {cards.length} cards were not dealt. They count {formatWithSign(tagSum)}, so all the
+        cards together come to {formatWithSign(finalCount + tagSum)}.
       </CaptionText>
       <CardRow role="group" aria-label="Held-back cards" cards={cards} cardWidth={32} hasTags />
     </Panel>

@@ -8,7 +8,7 @@ import { CaptionText, StrongText } from '@/components/common/Typography';
 import { listReplaySegments } from '@/engine/drills/countReplay';
 import type { LoadedSession } from '@/engine/session/sessionState';
 import { describeCountCheck } from '@/engine/text/blackjackLabels';
-import { formatSigned } from '@/engine/text/numbers';
+import { formatWithSign } from '@/engine/text/numbers';
 
 import { ReplayTile } from './ReplayTile';
 
@@ -16,7 +16,7 @@ export function ReplayPanel({ loaded }: { readonly loaded: LoadedSession }): Rea
   const legend = (
     <XStack gap="$xs">
       {[1, 0, -1].map((tag) => (
-        <Tag key={tag} label={formatSigned(tag)} color={getSignColor(tag)} isFilled />
+        <Tag key={tag} label={formatWithSign(tag)} color={getSignColor(tag)} isFilled />
       ))}
     </XStack>
   );

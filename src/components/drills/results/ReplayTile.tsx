@@ -5,14 +5,14 @@ import { getSignColor } from '@/components/common/FigureStrip';
 import { getHiLoTag } from '@/engine/counting/counts';
 import type { ReplayCard } from '@/engine/drills/countReplay';
 import { describeCard, formatRank } from '@/engine/text/cardLabels';
-import { formatSigned } from '@/engine/text/numbers';
+import { formatWithSign } from '@/engine/text/numbers';
 import { FONT_FAMILY } from '@/theme/fonts';
 import { FONT_SIZE, MAX_FONT_SCALE } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
 /** A card in its tag's colour, above the running count. Plain views, since a shoe has 400. */
 export function ReplayTile({ card, runningCount }: ReplayCard): ReactNode {
-  const countText = formatSigned(runningCount);
+  const countText = formatWithSign(runningCount);
   return (
     <View accessible role="img" aria-label={`${describeCard(card)}, count ${countText}`}>
       <View style={[styles.card, { backgroundColor: palette[getSignColor(getHiLoTag(card))] }]}>

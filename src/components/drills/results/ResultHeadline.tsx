@@ -6,7 +6,7 @@ import type { GlyphName } from '@/components/common/Glyph';
 import { Tag } from '@/components/common/Tag';
 import { BodyText, TitleText } from '@/components/common/Typography';
 import type { DrillTotals } from '@/engine/drills/drillResult';
-import { formatQuantity, formatSigned } from '@/engine/text/numbers';
+import { formatQuantity, formatWithSign } from '@/engine/text/numbers';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ColorName } from '@/theme/palette';
 
@@ -24,9 +24,9 @@ const WRONG_STYLE = { glyph: 'x', color: 'negative' } as const;
 const SCORE_STYLE = { glyph: 'target', color: 'goldBright' } as const;
 
 function getCountHeadline(enteredCount: number, actualCount: number, missCount: number): Headline {
-  const countText = `The count was ${formatSigned(actualCount)}.`;
+  const countText = `The count was ${formatWithSign(actualCount)}.`;
   if (enteredCount !== actualCount) {
-    const detail = `You said ${formatSigned(enteredCount)}. ${countText}`;
+    const detail = `You said ${formatWithSign(enteredCount)}. ${countText}`;
     return { title: 'Wrong', detail, ...WRONG_STYLE };
   }
   const stopText =

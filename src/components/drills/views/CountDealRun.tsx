@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
-import { CountPad } from '@/components/blackjack/CountPad';
+import { NumberKeypad } from '@/components/blackjack/NumberKeypad';
 import { FeltSurface } from '@/components/cards/FeltSurface';
 import { FigureText, TitleText } from '@/components/common/Typography';
 import { dealCountRun, gradeCountRun, type CountDealOptions } from '@/engine/drills/countDeal';
-import { formatSigned } from '@/engine/text/numbers';
+import { formatWithSign } from '@/engine/text/numbers';
 import { useServices } from '@/hooks/useServices';
 
 import { AdvanceButton } from '../run/AdvanceButton';
@@ -32,7 +32,7 @@ export function CountDealRun({ options, speedSec }: CountDealRunProps): ReactNod
   const isLastStop = stopIndex === deal.stops.length - 1;
   const enteredCount = enteredCounts.at(stopIndex);
   const isAnswered = enteredCount !== undefined;
-  const countText = formatSigned(stop.runningCount);
+  const countText = formatWithSign(stop.runningCount);
 
   function askForCount(segmentMs: number): void {
     setDurationMs(durationMs + segmentMs);
@@ -57,7 +57,7 @@ export function CountDealRun({ options, speedSec }: CountDealRunProps): ReactNod
         startIndex={previousStop.flashCount}
         endIndex={stop.flashCount}
         speedSec={speedSec}
-        hint={`Count from ${formatSigned(previousStop.runningCount)}`}
+        hint={`Count from ${formatWithSign(previousStop.runningCount)}`}
         onComplete={askForCount}
       />
     );
@@ -72,7 +72,7 @@ export function CountDealRun({ options, speedSec }: CountDealRunProps): ReactNod
         isAnswered ? (
           <AdvanceButton label="Continue" onPress={resumeDealing} />
         ) : (
-          <CountPad onSubmit={submitCount} />
+          <NumberKeypad onSubmit={submitCount} />
         )
       }
     >
@@ -89,7 +89,7 @@ export function CountDealRun({ options, speedSec }: CountDealRunProps): ReactNod
       {isAnswered && (
         <AnswerFeedback
           isCorrect={enteredCount === stop.runningCount}
-          detail={`You said ${formatSigned(enteredCount)}. The count is ${countText}.`}
+          detail={`You said ${formatWithSign(enteredCount)}. The count is ${countText}.`}
         />
       )}
     </RunLayout>

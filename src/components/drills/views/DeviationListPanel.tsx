@@ -12,7 +12,7 @@ import {
   type DealerRule,
 } from '@/engine/drills/deviationTable';
 import { CHOICE_LABELS } from '@/engine/text/blackjackLabels';
-import { formatSigned } from '@/engine/text/numbers';
+import { formatWithSign } from '@/engine/text/numbers';
 
 interface DeviationListPanelProps {
   readonly deviations: readonly CountDeviation[];
@@ -32,7 +32,7 @@ export function DeviationListPanel({ deviations, dealerRule }: DeviationListPane
             isFilled
           />
           <FigureText minWidth={28} textAlign="right">
-            {formatSigned(deviation.indices[dealerRule])}
+            {formatWithSign(deviation.indices[dealerRule])}
           </FigureText>
         </XStack>
       ))}

@@ -4,7 +4,7 @@ import { XStack } from 'tamagui';
 import { ActionButtons } from '@/components/blackjack/ActionButtons';
 import { Button } from '@/components/common/Button';
 import { ChoiceTiles, listTileOptions } from '@/components/common/ChoiceTiles';
-import { Figure, FigureStrip, getSignColor } from '@/components/common/FigureStrip';
+import { LabelledFigure, FigureStrip, getSignColor } from '@/components/common/FigureStrip';
 import {
   dealDeviationQuestions,
   explainDeviation,
@@ -17,7 +17,7 @@ import { SIX_DECK_PRESET } from '@/engine/presets/preset';
 import type { RandomSource } from '@/engine/random/random';
 import type { Choice } from '@/engine/session/hand';
 import { CHOICE_LABELS } from '@/engine/text/blackjackLabels';
-import { formatSigned } from '@/engine/text/numbers';
+import { formatWithSign } from '@/engine/text/numbers';
 
 import { DrillFlow } from '../DrillFlow';
 import { HandStage } from '../run/HandStage';
@@ -74,9 +74,9 @@ function DeviationQuizRun({
     >
       <HandStage situation={situation}>
         <FigureStrip padding="$sm">
-          <Figure
+          <LabelledFigure
             label="True count"
-            value={formatSigned(trueCount)}
+            value={formatWithSign(trueCount)}
             color={getSignColor(trueCount)}
           />
         </FigureStrip>

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { XStack } from 'tamagui';
 
-import { CountPad } from '@/components/blackjack/CountPad';
+import { NumberKeypad } from '@/components/blackjack/NumberKeypad';
 import { CARD_ASPECT_RATIO } from '@/components/cards/CardGraphic';
 import { FeltSurface } from '@/components/cards/FeltSurface';
 import { ChoiceTiles } from '@/components/common/ChoiceTiles';
@@ -67,7 +67,7 @@ function EquityGuessRun({ streets, spotCount }: EquityGuessRunProps): ReactNode 
         answer ? (
           <GuessComparison answer={answer} />
         ) : (
-          <CountPad isPercent isBusy={equityPercent === null} onSubmit={submitGuess} />
+          <NumberKeypad isPercent isBusy={equityPercent === null} onSubmit={submitGuess} />
         )
       }
       explainAnswer={(graded) =>

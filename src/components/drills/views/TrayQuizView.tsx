@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
-import { DiscardTray, TRAY_ASPECT_RATIO } from '@/components/cards/DiscardTray';
+import { DealtCardsTray, TRAY_ASPECT_RATIO } from '@/components/cards/DealtCardsTray';
 import { FeltSurface } from '@/components/cards/FeltSurface';
-import { Figure, FigureStrip, getSignColor } from '@/components/common/FigureStrip';
+import { LabelledFigure, FigureStrip, getSignColor } from '@/components/common/FigureStrip';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { CARDS_PER_DECK } from '@/engine/counting/counts';
 import { createShoePreset } from '@/engine/drills/drillSession';
@@ -13,7 +13,7 @@ import {
   gradeTrayAnswer,
   TRAY_SHOE_DECKS,
 } from '@/engine/drills/trayQuiz';
-import { formatSigned } from '@/engine/text/numbers';
+import { formatWithSign } from '@/engine/text/numbers';
 
 import { DrillFlow } from '../DrillFlow';
 import { FEEDBACK_HEIGHT } from '../run/AnswerFeedback';
@@ -62,21 +62,21 @@ function TrayQuizRun({ shoeDecks, trayCount, hasDeckMarks }: TrayQuizRunProps): 
         justifyContent="space-evenly"
         paddingVertical="$sm"
       >
-        <DiscardTray
+        <DealtCardsTray
           dealtCount={dealtCount}
           shoeSize={shoeDecks * CARDS_PER_DECK}
           width={Math.min(width * 0.58, height / TRAY_ASPECT_RATIO)}
           hasDeckMarks={hasDeckMarks || isEstimated}
         />
         <FigureStrip flexDirection="column" flexWrap="nowrap" paddingHorizontal="$sm">
-          <Figure label="Decks in all" value={String(shoeDecks)} />
-          <Figure
+          <LabelledFigure label="Decks in all" value={String(shoeDecks)} />
+          <LabelledFigure
             label="Running"
             spokenLabel="Running count"
-            value={formatSigned(runningCount)}
+            value={formatWithSign(runningCount)}
             color={getSignColor(runningCount)}
           />
-          <Figure
+          <LabelledFigure
             label="Decks left"
             value={isEstimated ? formatDeckFraction(decksLeft) : '?'}
             color="goldBright"

@@ -40,7 +40,7 @@ export function calculateSequentialSplitEv(input: PlainInput, maxResplitCount: n
   const { remaining, upValue, h17, das } = input;
   const [pairValue] = input.playerValues;
 
-  const chooseAction = memoizeCalls((drawnValues: number[]) => {
+  const findBestAction = memoizeCalls((drawnValues: number[]) => {
     const hardTotal = pairValue + sumValues(drawnValues);
     const hasAce = drawnValues.includes(1);
     const total = getTotal(hardTotal, hasAce);
@@ -67,13 +67,13 @@ export function calculateSequentialSplitEv(input: PlainInput, maxResplitCount: n
     return sumValues(hands.map(([total, stake]) => stake * (total > 21 ? -1 : getResult(total))));
   }
 
-  function playRound(firstCounts: number[], holeValue: number) {
+  function playWithHoleCard(firstCounts: number[], holeValue: number) {
     const playNextHand = memoizeCalls(
       (counts: number[], hands: FinishedHand[], handCount: number): number => {
         if (hands.length === handCount) return playDealer(counts, [upValue, holeValue], hands);
 
         function playHand(handCounts: number[], drawnValues: number[], stake: number): number {
-          const action = stake === 2 ? 'stand' : chooseAction([...drawnValues].sort());
+          const action = stake === 2 ? 'stand' : findBestAction([...drawnValues].sort());
           if (action !== 'stand') {
             return averageDraws(handCounts, (next, value) =>
               playHand(next, [...drawnValues, value], action === 'double' ? 2 : 1),
@@ -97,7 +97,8 @@ export function calculateSequentialSplitEv(input: PlainInput, maxResplitCount: n
   const isBlackjack = (holeValue: number) =>
     upValue * holeValue === 10 && upValue + holeValue === 11;
   return (
-    averageDraws(remaining, (next, value) => (isBlackjack(value) ? 0 : playRound(next, value))) /
-    averageDraws(remaining, (_, value) => (isBlackjack(value) ? 0 : 1))
+    averageDraws(remaining, (next, value) =>
+      isBlackjack(value) ? 0 : playWithHoleCard(next, value),
+    ) / averageDraws(remaining, (_, value) => (isBlackjack(value) ? 0 : 1))
   );
 }

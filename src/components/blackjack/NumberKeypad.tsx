@@ -7,7 +7,7 @@ import { Glyph } from '@/components/common/Glyph';
 import { keypadStyles } from '@/components/common/keypadStyles';
 import { Touchable } from '@/components/common/Touchable';
 import { FigureText } from '@/components/common/Typography';
-import { formatSigned } from '@/engine/text/numbers';
+import { formatWithSign } from '@/engine/text/numbers';
 import { useKeyPress } from '@/hooks/useKeyPress';
 
 const MAX_DIGIT_COUNT = 3;
@@ -34,7 +34,7 @@ function applyKey(entry: Entry, key: string): Entry {
   return { digits: entry.digits.slice(0, -1), isNegative: entry.isNegative && entry.digits !== '' };
 }
 
-interface CountPadProps {
+interface NumberKeypadProps {
   /** Enters 0 to 100 instead. */
   readonly isPercent?: boolean;
   /** Digits can be entered, but not submitted yet. */
@@ -43,12 +43,12 @@ interface CountPadProps {
 }
 
 /** Enters a signed integer. Phone number pads have no minus key. Change its `key` to clear it. */
-export function CountPad({ isPercent, isBusy, onSubmit }: CountPadProps): ReactNode {
+export function NumberKeypad({ isPercent, isBusy, onSubmit }: NumberKeypadProps): ReactNode {
   const [entry, setEntry] = useState<Entry>({ digits: '', isNegative: false });
   const isEmpty = entry.digits === '';
   const count = entry.isNegative ? 0 - Number(entry.digits) : Number(entry.digits);
   const placeholder = entry.isNegative ? '−' : '?';
-  const countText = isEmpty ? placeholder : formatSigned(count);
+  const countText = isEmpty ? placeholder : formatWithSign(count);
   const canSubmit = !isEmpty && !isBusy;
 
   function pressKey(key: string): void {

@@ -65,7 +65,7 @@ function TimelineReview({ loaded }: { readonly loaded: LoadedSession }): ReactNo
   );
 }
 
-function renderReview(loaded: LoadedSession): ReactNode {
+function renderLoadedSession(loaded: LoadedSession): ReactNode {
   if (!loaded.session.drill) return <TimelineReview loaded={loaded} />;
   return (
     <Screen title={TITLE}>
@@ -74,6 +74,8 @@ function renderReview(loaded: LoadedSession): ReactNode {
   );
 }
 
-export function ReviewScreen({ sessionId }: { readonly sessionId: string }): ReactNode {
-  return <StoredSessionLoader sessionId={sessionId} title={TITLE} renderScreen={renderReview} />;
+export function SessionReviewScreen({ sessionId }: { readonly sessionId: string }): ReactNode {
+  return (
+    <StoredSessionLoader sessionId={sessionId} title={TITLE} renderScreen={renderLoadedSession} />
+  );
 }

@@ -15,7 +15,7 @@ const WALL_HEIGHT = 118;
 /** In points, so that the card edges stay distinct at any width. */
 const EDGE_SPACING = 2.5;
 
-interface DiscardTrayProps {
+interface DealtCardsTrayProps {
   readonly dealtCount: number;
   readonly shoeSize: number;
   readonly width: number;
@@ -32,12 +32,12 @@ function buildLinePath(x: number, length: number, spacing: number, height: numbe
 }
 
 /** A clear tray seen from the front, with the dealt cards stacked face down in it. */
-export function DiscardTray({
+export function DealtCardsTray({
   dealtCount,
   shoeSize,
   width,
   hasDeckMarks,
-}: DiscardTrayProps): ReactNode {
+}: DealtCardsTrayProps): ReactNode {
   const fraction = dealtCount / shoeSize;
   const stackHeight = fraction * WALL_HEIGHT;
   const topY = FLOOR_Y - stackHeight;

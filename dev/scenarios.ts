@@ -4,7 +4,7 @@ import { serializeSession } from '@/persistence/sessionRepository';
 import { createMemoryStorage, type MemoryStorage } from '../test/standIns/memoryStorage';
 import { createSampleSessions } from './sampleHistory';
 
-interface Scenario {
+interface DemoScenario {
   readonly label: string;
   createStorage(): MemoryStorage;
 }
@@ -30,7 +30,7 @@ function createCorruptStorage(): MemoryStorage {
   return storage;
 }
 
-export const SCENARIOS: readonly Scenario[] = [
+export const SCENARIOS: readonly DemoScenario[] = [
   { label: 'Sample history', createStorage: () => createSampleStorage(80) },
   { label: '10,000 sessions', createStorage: () => createSampleStorage(10_000) },
   { label: 'Failing writes', createStorage: createFailingStorage },

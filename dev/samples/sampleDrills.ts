@@ -18,6 +18,7 @@ import {
 } from '@/engine/drills/equityGuess';
 import { dealTrayQuestions, gradeTrayAnswer } from '@/engine/drills/trayQuiz';
 import { calculateEquity } from '@/engine/holdem/calculateEquity';
+import { clampValue } from '@/engine/math/arithmetic';
 import { SIX_DECK_PRESET, STANDARD_HOLDEM_PRESET } from '@/engine/presets/preset';
 import { pickInteger, type RandomSource } from '@/engine/random/random';
 import type { Session } from '@/engine/session/session';
@@ -107,7 +108,7 @@ const DRILL_PLAYERS: Readonly<Record<DrillKind, DrillPlayer>> = {
       const { result } = runTaskToCompletion(calculateEquity(getSpotInput(spot)));
       const equityPercent = result.perSeat[0].equity * 100;
       const guess = Math.round(equityPercent) + pickInteger(random, -maxError, maxError);
-      return gradeEquityGuess(spot, Math.min(Math.max(guess, 0), 100), equityPercent);
+      return gradeEquityGuess(spot, clampValue(guess, 0, 100), equityPercent);
     });
     return { ...addDuration(answers, skill, random), score: getMeanGuessError(answers) };
   },

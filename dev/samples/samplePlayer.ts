@@ -4,6 +4,8 @@ import { pickItem, type RandomSource } from '@/engine/random/random';
 import { rankActionEvs } from '@/engine/text/chartExplanation';
 import { createBlackjackServices } from '@/services/blackjackServices';
 
+import { createSteppingClock } from '../../test/standIns/steppingClock';
+
 const MAX_ERROR_RATE = 0.25;
 const MIN_ERROR_RATE = 0.05;
 /** The difficulty of two actions of equal EV. It falls by a factor of e per `EV_GAP_SCALE` bets. */
@@ -11,10 +13,7 @@ const MAX_DIFFICULTY = 2.5;
 const EV_GAP_SCALE = 0.2;
 
 // A constant clock never times out, so the samples do not depend on the machine's speed.
-const { blackjackEvaluator } = createBlackjackServices({
-  getEpochMs: () => 0,
-  getMonotonicMs: () => 0,
-});
+const { blackjackEvaluator } = createBlackjackServices(createSteppingClock(0));
 
 interface SamplePlay {
   readonly action: Action;

@@ -1,4 +1,4 @@
-import { getHandTotal } from '@/engine/blackjack/hand';
+import { getHandTotal, isDealerHandOpen } from '@/engine/blackjack/hand';
 import type { Card } from '@/engine/cards/card';
 import type { RulePreset } from '@/engine/presets/preset';
 import { shuffleItems, type RandomSource } from '@/engine/random/random';
@@ -26,8 +26,7 @@ function isRoundFinished(
   const hasLiveHand = playerHands.some(
     ({ cards, lastAction }) => lastAction !== 'surrender' && getHandTotal(cards).total <= 21,
   );
-  const { total, isSoft } = getHandTotal([dealerUp, ...otherCards]);
-  return !hasLiveHand || total >= (isSoft && preset.h17 ? 18 : 17);
+  return !hasLiveHand || !isDealerHandOpen([dealerUp, ...otherCards], preset.h17);
 }
 
 /** The steps of one shoe played to the cut card in the Logger, with ranks only. */

@@ -3,7 +3,7 @@ import { pickInteger, type RandomSource } from '@/engine/random/random';
 import { createDecisionStep } from '@/engine/session/hand';
 import { createSession, type Session } from '@/engine/session/session';
 import { extendSession, replaySession, type SessionState } from '@/engine/session/sessionState';
-import { HAND_START_STEP, type Step } from '@/engine/session/step';
+import { createInsuranceStep, HAND_START_STEP, type Step } from '@/engine/session/step';
 import { playUserStep } from '@/engine/table/dealing';
 import type { TableConfig } from '@/engine/table/tableConfig';
 import { getTableRequest, isChoiceRequest, type TableRequest } from '@/engine/table/tableRequest';
@@ -25,8 +25,7 @@ function answerRequest(
   if (!isChoiceRequest(request)) return HAND_START_STEP;
   const { situation } = request;
   if (request.kind === 'insurance') {
-    const isTaken = shouldMakeError(skill, random);
-    return { kind: 'insurance', situation, isTaken, isHinted: false, isDeleted: false };
+    return createInsuranceStep(situation, shouldMakeError(skill, random));
   }
   const input = { rules: SIX_DECK_PRESET, situation, unseen };
   const { action, evaluation } = pickSamplePlay(input, skill, random);

@@ -2,7 +2,12 @@ import { z } from 'zod/v3';
 
 import type { CellKey } from '@/engine/blackjack/chartCell';
 import { formatCardCodes, parseCardCodes } from '@/engine/cards/card';
-import { DRILL_KINDS, type DrillAnswer, type DrillResult } from '@/engine/drills/drillResult';
+import {
+  countCorrectAnswers,
+  DRILL_KINDS,
+  type DrillAnswer,
+  type DrillResult,
+} from '@/engine/drills/drillResult';
 
 const CELL_KEY_PATTERN =
   /^(hard:([4-9]|1\d|2[01])|soft:(1[2-9]|2[01])|pairs:([1-9]|10)):([1-9]|10)$/;
@@ -62,7 +67,7 @@ function decodeAnswer(record: DrillRecord['answers'][number]): DrillAnswer {
 
 export function decodeDrill({ heldBack, ...record }: DrillRecord): DrillResult {
   const answers = record.answers.map(decodeAnswer);
-  const correctCount = answers.filter((answer) => answer.isCorrect).length;
+  const correctCount = countCorrectAnswers(answers);
   const drill = { ...record, items: answers.length, correctCount, answers };
   return heldBack === undefined ? drill : { ...drill, heldBackCards: parseCardCodes(heldBack) };
 }

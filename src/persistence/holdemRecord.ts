@@ -2,9 +2,10 @@ import { z } from 'zod/v3';
 
 import { formatCardCodes, parseSuitedCardCodes } from '@/engine/cards/card';
 import { DECK_VARIANTS } from '@/engine/cards/deck';
-import { MAX_SEATS, MIN_SEATS } from '@/engine/holdem/equity';
+import { listKnownCards, MAX_SEATS, MIN_SEATS } from '@/engine/holdem/equity';
+import { sumValues } from '@/engine/math/arithmetic';
 import { SESSION_LIMITS } from '@/engine/session/session';
-import { createShoeState } from '@/engine/session/sessionState';
+import { createTrackedShoe } from '@/engine/session/sessionState';
 import type { SavedEquity } from '@/engine/session/step';
 
 const EQUITY_SUM_TOLERANCE = 1e-6;
@@ -62,14 +63,11 @@ export function decodeHoldemHand(record: HoldemRecord): SavedEquity {
   }));
   const board = parseSuitedCardCodes(record.board);
   const dead = parseSuitedCardCodes(record.dead);
-  createShoeState({ decks: 1, variant }, [
-    ...seats.flatMap((seat) => seat.cards ?? []),
-    ...board,
-    ...dead,
-  ]);
+  // Throws for a card that is repeated or is not in the deck.
+  createTrackedShoe({ decks: 1, variant }, listKnownCards({ seats, board, dead }));
 
   const perSeat = record.seats.map(({ win, tie }) => ({ win, tie, equity: win + tie }));
-  const equitySum = perSeat.reduce((sum, seat) => sum + seat.equity, 0);
+  const equitySum = sumValues(perSeat.map((seat) => seat.equity));
   if (Math.abs(equitySum - 1) > EQUITY_SUM_TOLERANCE) {
     throw new RangeError(`equitySum must be 1, received ${equitySum}`);
   }

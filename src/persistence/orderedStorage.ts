@@ -15,7 +15,7 @@ export interface OrderedStorage {
   /** As `writeValue`, but a failed write is dropped and is the caller's to report. */
   writeValueOnce(key: string, value: string): Promise<boolean>;
   /** Drops every later write. Resolves when the earlier ones have finished. */
-  close(): Promise<void>;
+  closeStorage(): Promise<void>;
 }
 
 interface Write {
@@ -105,7 +105,7 @@ export function createOrderedStorage(
 
     writeValueOnce: (key, value) => enqueueWrite({ key, value }),
 
-    async close() {
+    async closeStorage() {
       isClosed = true;
       await queueTail;
     },

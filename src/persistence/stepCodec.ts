@@ -33,7 +33,7 @@ const GRADED_PATTERN = /^(\w+)v([2-9TJQKA][shdc]?)(?:\*([2-4]))?(!)?(\?)?(~)?:(.
 const DECISION_PATTERN = /^([A-Z])(?:([A-Z])(?:([a-z])|(-?\d{1,2}(?:\.\d+)?(?:e-\d)?)))?$/;
 const COUNT_CHECK_PATTERN = /^=(-?\d{1,4})$/;
 
-type Grade = Pick<DecisionStep, 'action' | 'correctAction' | 'evLoss' | 'estimateReason'>;
+type DecisionGrade = Pick<DecisionStep, 'action' | 'correctAction' | 'evLoss' | 'estimateReason'>;
 
 function encodeCard({ card, recipient }: CardStep): string {
   return RECIPIENT_CODES[recipient] + formatCardCode(card);
@@ -99,7 +99,7 @@ function findCodeName<Name extends string>(codes: Record<Name, string>, code: st
   return name;
 }
 
-function decodeGrade(outcome: string): Grade {
+function decodeGrade(outcome: string): DecisionGrade {
   const [, actionCode, correctCode, reasonCode, evLoss] = matchToken(outcome, DECISION_PATTERN);
   return {
     action: findCodeName(CHOICE_CODES, actionCode),

@@ -37,7 +37,7 @@ export interface BlackjackEvaluator {
   ): Promise<BlackjackEvaluation>;
 }
 
-interface Calculation {
+interface HandCalculation {
   readonly advice: SharedTask<ChartAdvice>;
   readonly evaluation: SharedTask<BlackjackEvaluation>;
 }
@@ -53,7 +53,7 @@ function formatInputKey({ rules, situation, unseen }: BlackjackInput): string {
   ].join('|');
 }
 
-function createCalculation(input: BlackjackInput, cache: StrategyCache): Calculation {
+function createCalculation(input: BlackjackInput, cache: StrategyCache): HandCalculation {
   const { rules, situation, unseen } = input;
   if (getLegalActions(situation, rules).length === 0) {
     const cardCodes = formatCardCodes(situation.playerCards);
@@ -71,7 +71,7 @@ function createCalculation(input: BlackjackInput, cache: StrategyCache): Calcula
 
 /** Counts the time spent inside batches only, not the time that the UI takes between them. */
 function* evaluateWithinLimit(
-  { advice, evaluation }: Calculation,
+  { advice, evaluation }: HandCalculation,
   clock: Clock,
   timeLimitMs: number,
 ): Task<BlackjackEvaluation> {

@@ -1,4 +1,4 @@
-import type { RulePreset } from '@/engine/presets/preset';
+import { listUserPresets, type RulePreset } from '@/engine/presets/preset';
 import type { SessionSummary } from '@/engine/session/summary';
 import type { RecordCounts } from '@/persistence/backup/fileFormat';
 import { countPlannedRecords, type ImportPlan } from '@/persistence/backup/importPlan';
@@ -21,7 +21,7 @@ export interface ImportOutcome {
 // Otherwise records that were reported as not imported would appear afterwards.
 
 async function addPresets({ data, presets }: Stores, added: readonly RulePreset[]): Promise<void> {
-  const previous = presets.getState().presets.filter((preset) => !preset.builtIn);
+  const previous = listUserPresets(presets.getState().presets);
   if (!(await data.presets.saveItems([...previous, ...added]))) {
     await data.presets.saveItems(previous);
     throw new Error(`Cannot store ${added.length} added presets`);

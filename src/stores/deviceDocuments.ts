@@ -1,3 +1,4 @@
+import { listUserPresets } from '@/engine/presets/preset';
 import type { DeviceDocuments } from '@/persistence/backup/backupFile';
 
 import type { Stores } from './stores';
@@ -11,7 +12,7 @@ export async function readDeviceDocuments(stores: Stores): Promise<DeviceDocumen
   const { updateSettings, ...settings } = stores.preferences.getState();
   return {
     settings,
-    presets: stores.presets.getState().presets.filter((preset) => !preset.builtIn),
+    presets: listUserPresets(stores.presets.getState().presets),
     ranges,
     activeSessionId: stores.activeSession.getState().active?.session.id ?? null,
   };

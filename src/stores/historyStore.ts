@@ -39,7 +39,7 @@ export interface HistoryState {
 }
 
 /** A record whose end was never written is not active unless the pointer says so. */
-function markFinished({ session, state }: LoadedSession): LoadedSession {
+function markSessionFinished({ session, state }: LoadedSession): LoadedSession {
   return { session: { ...session, endedAt: session.endedAt ?? session.startedAt }, state };
 }
 
@@ -61,7 +61,7 @@ export function createHistoryStore(
     return results
       .filter((result) => typeof result === 'object')
       .filter(({ session }) => session.id !== getActiveSessionId())
-      .map(markFinished);
+      .map(markSessionFinished);
   }
 
   /** Resolves to false if the keys could not be listed. */

@@ -16,8 +16,8 @@ export type LifecyclePhase =
 export interface LifecycleState {
   readonly phase: LifecyclePhase;
   /** Opens the stores as soon as this tab holds the lock. Returns the function that closes them. */
-  start(): () => void;
-  takeOver(): void;
+  startLifecycle(): () => void;
+  takeOverLock(): void;
   resetAllData(): Promise<void>;
 }
 
@@ -31,7 +31,7 @@ export function createLifecycleStore(services: Services): StoreApi<LifecycleStat
     async function closeStores(name: 'starting' | 'waitingForTab' | 'resetting'): Promise<void> {
       const { phase } = get();
       latestGeneration += 1;
-      const closed = phase.name === 'ready' ? phase.stores.data.storage.close() : undefined;
+      const closed = phase.name === 'ready' ? phase.stores.data.storage.closeStorage() : undefined;
       set({ phase: { name } });
       await closed;
     }
@@ -59,20 +59,20 @@ export function createLifecycleStore(services: Services): StoreApi<LifecycleStat
     return {
       phase: { name: 'starting' },
 
-      start() {
+      startLifecycle() {
         lockHandle = services.tabLock.requestLock((isHeld) => {
           void (isHeld ? reopenStores() : closeStores('waitingForTab'));
         });
         return () => {
-          lockHandle?.release();
+          lockHandle?.releaseLock();
           void closeStores('starting');
         };
       },
 
-      takeOver() {
+      takeOverLock() {
         if (get().phase.name !== 'waitingForTab') return;
         set({ phase: { name: 'starting' } });
-        lockHandle?.takeOver();
+        lockHandle?.takeOverLock();
       },
 
       async resetAllData() {

@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { BUILT_IN_PRESETS, type RulePreset } from '@/engine/presets/preset';
+import { BUILT_IN_PRESETS, listUserPresets, type RulePreset } from '@/engine/presets/preset';
 import type { ListDocument } from '@/persistence/listDocument';
+import { upsertRecords } from '@/persistence/recordList';
 
 import type { PreferenceState } from './preferenceStore';
 
@@ -20,17 +21,12 @@ export function createPresetStore(
   return createStore<PresetState>((set, get) => {
     function commitPresets(presets: readonly RulePreset[]): void {
       set({ presets });
-      void document.saveItems(presets.filter((preset) => !preset.builtIn));
+      void document.saveItems(listUserPresets(presets));
     }
 
     return {
       presets: [...BUILT_IN_PRESETS, ...document.items],
-      savePresets(presets) {
-        const entries = [...get().presets, ...presets].map(
-          (preset) => [preset.id, preset] as const,
-        );
-        commitPresets([...new Map(entries).values()]);
-      },
+      savePresets: (presets) => commitPresets(upsertRecords(get().presets, presets)),
       deletePreset(presetId) {
         commitPresets(get().presets.filter((preset) => preset.id !== presetId));
         const { defaultPresetId, updateSettings } = preferences.getState();

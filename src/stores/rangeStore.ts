@@ -4,6 +4,7 @@ import { listUnreadableIds } from '@/persistence/appData';
 import { openListDocument, type ListDocument } from '@/persistence/listDocument';
 import type { OrderedStorage } from '@/persistence/orderedStorage';
 import { namedRangeSchema, type NamedRange } from '@/persistence/rangeSchema';
+import { upsertRecords } from '@/persistence/recordList';
 
 import type { ToastState } from './toastStore';
 
@@ -68,10 +69,7 @@ export function createRangeStore(
         await getDocument();
         return get().ranges;
       },
-      saveRanges: (added) =>
-        updateRanges((ranges) => [
-          ...new Map([...ranges, ...added].map((range) => [range.id, range])).values(),
-        ]),
+      saveRanges: (added) => updateRanges((ranges) => upsertRecords(ranges, added)),
       deleteRange: (rangeId) => updateRanges((ranges) => ranges.filter(({ id }) => id !== rangeId)),
     };
   });

@@ -1,4 +1,5 @@
 import type { SessionSummary } from '@/engine/session/summary';
+import { compareNewestFirst } from '@/persistence/recordList';
 
 const PAGE_SIZE = 10;
 
@@ -22,10 +23,6 @@ export interface SummaryIndex {
   isBatchFull(): boolean;
   /** Returns the summaries that are newer than every unread record, so the list has no gaps. */
   flushSummaries(): readonly SessionSummary[];
-}
-
-function compareNewestFirst(left: SessionSummary, right: SessionSummary): number {
-  return left.id < right.id ? 1 : -1;
 }
 
 /** Both lists and the result are ordered newest first. */

@@ -36,7 +36,7 @@ export interface TransferState {
   chooseFile(): Promise<void>;
   confirmImport(): Promise<void>;
   /** Also stops the running action. */
-  dismiss(): void;
+  dismissTransfer(): void;
 }
 
 export function createTransferStore(
@@ -92,7 +92,7 @@ export function createTransferStore(
       showStep({ name: 'working', activity: 'checking' });
       // Lets the sheet appear before the file is parsed, which cannot be sliced.
       await yieldToUi();
-      const content = await readImportFile(file).finally(file.release);
+      const content = await readImportFile(file).finally(file.releaseCopy);
       if ('problem' in content) {
         showStep({ name: 'refused', cause: content });
         return;
@@ -123,7 +123,7 @@ export function createTransferStore(
       shareFile,
       chooseFile: () => runAction('readFailed', previewFile),
       confirmImport: () => runAction('readFailed', importPreviewedFile),
-      dismiss() {
+      dismissTransfer() {
         runningAction?.abort();
         set({ isOpen: false });
       },

@@ -94,8 +94,8 @@ test('a picked file is read from its cached copy', async () => {
   expect(await (await pickCachedCopy())?.readText()).toBe('{}');
 });
 
-test('release deletes the cached copy', async () => {
-  (await pickCachedCopy())?.release();
+test('releaseCopy deletes the cached copy', async () => {
+  (await pickCachedCopy())?.releaseCopy();
   expect(mockFiles.size).toBe(0);
 });
 

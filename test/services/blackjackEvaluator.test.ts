@@ -3,7 +3,7 @@ import { yieldToUi } from '@/services/taskRunner';
 
 import {
   createInput,
-  evaluateExactly,
+  getExactEvaluation,
   type InputOptions,
 } from '../engine/blackjack/support/inputs';
 import { createSteppingClock } from '../standIns/steppingClock';
@@ -39,7 +39,7 @@ describe('time limit', () => {
 
     const actual = await evaluator.evaluateInBackground(SLOW_INPUT, { timeLimitMs: Infinity });
 
-    expect(actual).toHaveProperty('actionEvs', evaluateExactly(SLOW_INPUT).actionEvs);
+    expect(actual).toHaveProperty('actionEvs', getExactEvaluation(SLOW_INPUT).actionEvs);
   });
 
   test('time between slices does not count', async () => {
@@ -79,7 +79,7 @@ describe('reuse', () => {
     const actual = await Promise.all(inputs.map((input) => evaluator.evaluateInBackground(input)));
 
     expect(actual).toMatchObject(
-      inputs.map((input) => ({ actionEvs: evaluateExactly(input).actionEvs })),
+      inputs.map((input) => ({ actionEvs: getExactEvaluation(input).actionEvs })),
     );
   });
 

@@ -1,13 +1,12 @@
 import { createEquityEvaluator } from '@/services/equityEvaluator';
 
-import { buildInput } from '../engine/holdem/inputs';
+import { buildInput } from '../engine/holdem/support/inputs';
+import { createSteppingClock } from '../standIns/steppingClock';
 
 const PREFLOP = buildInput(['AsAh', 'KsKh']);
 
-/** Each reading of the clock advances it by 2 ms. */
 function createEvaluator() {
-  let timeMs = 0;
-  return createEquityEvaluator({ getEpochMs: () => 0, getMonotonicMs: () => (timeMs += 2) });
+  return createEquityEvaluator(createSteppingClock(2));
 }
 
 test('uses the default method when none is given', async () => {

@@ -8,7 +8,7 @@ export interface MemoryFileService extends FileService {
 }
 
 export function createPickedFile(text: string, name = 'backup.json'): PickedFile {
-  return { name, sizeBytes: text.length, readText: async () => text, release: () => undefined };
+  return { name, sizeBytes: text.length, readText: async () => text, releaseCopy: () => undefined };
 }
 
 export function createMemoryFileService(): MemoryFileService {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { RANKS } from '@/engine/cards/card';
 import { SIX_DECK_PRESET } from '@/engine/presets/preset';

@@ -49,7 +49,7 @@ test('two concurrent exports share one file', async () => {
 test('a dismissed export shares no file', async () => {
   const { files, transfer } = await openDevice(SAMPLE_ENTRIES);
   const exported = transfer.getState().exportAllData();
-  transfer.getState().dismiss();
+  transfer.getState().dismissTransfer();
   await exported;
   expect(files.sharedFiles).toEqual([]);
 });

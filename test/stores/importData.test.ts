@@ -7,11 +7,11 @@ import {
   ACTIVE_SESSION,
   BLACKJACK_SESSION,
   createSampleSession,
-  createSessionEntries,
   parseEntries,
   SAMPLE_ENTRIES,
   SAMPLE_PRESET,
 } from '../support/backupSamples';
+import { listStorageEntries } from '../support/historyBuilders';
 import { listToastMessages, readAllLogs, waitForWrites } from './storeHarness';
 import { createBackupText, openDevice } from './transferHarness';
 
@@ -45,7 +45,7 @@ test('a loaded history lists the imported finished sessions', async () => {
 });
 
 test.each<[string, string]>([
-  ...createSessionEntries([{ ...BLACKJACK_SESSION, notes: 'Edited here' }]),
+  ...listStorageEntries([{ ...BLACKJACK_SESSION, notes: 'Edited here' }]),
   ['presets', JSON.stringify([{ ...SAMPLE_PRESET, decks: 4 }])],
   ['ranges', '[{"id":"premium","name":"Premium","hands":["AA"]}]'],
 ])('a differing record under %s is kept and named', async (key, text) => {
@@ -88,7 +88,7 @@ test('an equal preset under another id becomes the default', async () => {
 test("the file's active session goes to History if the device has one", async () => {
   const local = { ...createSampleSession(9), endedAt: null };
   const { stores, importText } = await openDevice([
-    ...createSessionEntries([local]),
+    ...listStorageEntries([local]),
     ['activeSessionId', JSON.stringify(local.id)],
   ]);
   await importText(backupText);
@@ -105,7 +105,7 @@ test('an imported session that was then ended is a duplicate', async () => {
 
 test('a session imported after its deletion failed is in the next backup', async () => {
   const { storage, stores, exportText, importText } = await openDevice(
-    createSessionEntries([BLACKJACK_SESSION]),
+    listStorageEntries([BLACKJACK_SESSION]),
   );
   const text = await exportText();
   storage.shouldFailWrite = () => true;
@@ -133,8 +133,8 @@ test('unreadable entries are counted and the rest are imported', async () => {
 test('a dismissed import reports the sessions that it stored', async () => {
   const sessions = Array.from({ length: 25 }, (_, index) => createSampleSession(index));
   const { storage, stores, transfer, importText } = await openDevice();
-  storage.onWrite = () => transfer.getState().dismiss();
-  await importText(await createBackupText(createSessionEntries(sessions)));
+  storage.onWrite = () => transfer.getState().dismissTransfer();
+  await importText(await createBackupText(listStorageEntries(sessions)));
   expect(storage.entries.size).toBe(4);
   expect(listToastMessages(stores)).toEqual(['Import stopped after 4 of 25 sessions']);
 });

@@ -13,7 +13,7 @@ async function startApp(extraEntries: [string, string][] = []) {
   const lifecycle = createLifecycleStore(
     createTestServices({ storage, files, tabLock: { requestLock } }),
   );
-  lifecycle.getState().start();
+  lifecycle.getState().startLifecycle();
 
   async function changeLock(...states: boolean[]) {
     const [onChange] = requestLock.mock.calls[0];

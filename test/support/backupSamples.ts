@@ -1,15 +1,9 @@
 import { parseSuitedCardCodes } from '@/engine/cards/card';
 import { SIX_DECK_PRESET, STANDARD_HOLDEM_PRESET } from '@/engine/presets/preset';
 import { createSeededRandom } from '@/engine/random/random';
-import {
-  createSession,
-  finishSession,
-  type Session,
-  type SessionOptions,
-} from '@/engine/session/session';
-import { getSessionKey } from '@/persistence/keys';
-import { serializeSession } from '@/persistence/sessionRepository';
+import { createSession, finishSession, type SessionOptions } from '@/engine/session/session';
 
+import { listStorageEntries } from './historyBuilders';
 import { logDecision, createEmptySession, logCards, logHand } from './sessionBuilders';
 
 const FIRST_START_MS = Date.UTC(2027, 0, 1, 12);
@@ -109,17 +103,13 @@ export const ACTIVE_SESSION = {
   endedAt: null,
 };
 
-export function createSessionEntries(sessions: readonly Session[]): [string, string][] {
-  return sessions.map((session) => [getSessionKey(session.id), serializeSession(session)]);
-}
-
 /** The storage of a device that has one record of every kind. */
 export const SAMPLE_ENTRIES: [string, string][] = [
   ['settings', JSON.stringify(SAMPLE_SETTINGS)],
   ['presets', JSON.stringify([SAMPLE_PRESET])],
   ['ranges', JSON.stringify([SAMPLE_RANGE])],
   ['activeSessionId', JSON.stringify(ACTIVE_SESSION.id)],
-  ...createSessionEntries([BLACKJACK_SESSION, HOLDEM_SESSION, DRILL_SESSION, ACTIVE_SESSION]),
+  ...listStorageEntries([BLACKJACK_SESSION, HOLDEM_SESSION, DRILL_SESSION, ACTIVE_SESSION]),
 ];
 
 /** For comparisons that ignore key order. */

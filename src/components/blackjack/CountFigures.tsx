@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
 import { LabelledFigure, getSignColor } from '@/components/common/FigureStrip';
-import { getShoeTrueCount, type ShoeState } from '@/engine/session/sessionState';
+import { getShoeTrueCount, type TrackedShoe } from '@/engine/session/sessionState';
 import { formatWithSign, formatTrueCount } from '@/engine/text/numbers';
 import { usePreferences } from '@/hooks/useStores';
 
 interface CountFiguresProps {
-  readonly shoe: ShoeState;
+  readonly shoe: TrackedShoe;
   readonly isCountHidden: boolean;
 }
 

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { ChoiceTiles, listTileOptions } from '@/components/common/ChoiceTiles';
 import { LabelledFigure, FigureStrip } from '@/components/common/FigureStrip';
-import type { ShoeState } from '@/engine/session/sessionState';
+import type { TrackedShoe } from '@/engine/session/sessionState';
 import { getTenDensity, sumRankCounts, type ShoeConfig } from '@/engine/shoe/shoe';
 import { formatPercent } from '@/engine/text/numbers';
 
@@ -14,7 +14,7 @@ const MODE_OPTIONS = listTileOptions({ ranks: 'By rank', exact: 'Exact cards' })
 
 interface DeckVisualizerProps {
   readonly config: ShoeConfig;
-  readonly shoe: ShoeState;
+  readonly shoe: TrackedShoe;
   /** Opens on the grid of suits. */
   readonly isExactCards: boolean;
 }

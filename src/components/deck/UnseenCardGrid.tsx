@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DeckCellIndex, DeckGrid, deckGridStyles } from '@/components/cards/DeckGrid';
 import { BodyText, CaptionText } from '@/components/common/Typography';
 import type { SuitedCard } from '@/engine/cards/card';
-import { countUnseenCopies, type ShoeState } from '@/engine/session/sessionState';
+import { countUnseenCopies, type TrackedShoe } from '@/engine/session/sessionState';
 import type { ShoeConfig } from '@/engine/shoe/shoe';
 import { describeCard } from '@/engine/text/cardLabels';
 import { formatQuantity } from '@/engine/text/numbers';
@@ -13,7 +13,7 @@ import { palette } from '@/theme/palette';
 
 interface UnseenCardGridProps {
   readonly config: ShoeConfig;
-  readonly shoe: ShoeState;
+  readonly shoe: TrackedShoe;
 }
 
 export function UnseenCardGrid({ config, shoe }: UnseenCardGridProps): ReactNode {

@@ -6,7 +6,7 @@ import type { EquityReport } from '@/engine/holdem/calculateEquity';
 import type { EquityResult } from '@/engine/holdem/equity';
 import { roundSeatEquities } from '@/engine/holdem/rounding';
 import type { InputProblem } from '@/engine/holdem/validation';
-import { describePrecision, formatPercentage, formatSeatName } from '@/engine/text/holdemLabels';
+import { describePrecision, formatPercentPoints, formatSeatName } from '@/engine/text/holdemLabels';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { RunStatus } from './RunStatus';
@@ -23,7 +23,8 @@ interface EquityStatusProps {
 function describeEquities({ perSeat }: EquityResult): string {
   return roundSeatEquities(perSeat)
     .map(
-      (seat, seatIndex) => `${formatSeatName(seatIndex)} ${formatPercentage(seat.equityPercent)}`,
+      (seat, seatIndex) =>
+        `${formatSeatName(seatIndex)} ${formatPercentPoints(seat.equityPercent)}`,
     )
     .join(', ');
 }

@@ -17,7 +17,7 @@ import {
   describeCards,
   describePrecision,
   describeSeat,
-  formatPercentage,
+  formatPercentPoints,
 } from '@/engine/text/holdemLabels';
 import { formatQuantity } from '@/engine/text/numbers';
 import { VARIANT_LABELS } from '@/engine/text/presetLabels';
@@ -56,7 +56,7 @@ export function SavedHandRow({ hand }: { readonly hand: SavedEquity }): ReactNod
   const { calculator } = useStores();
   const { seats, board, dead, variant, result, note } = hand;
   const equityTexts = roundSeatEquities(result.perSeat).map(({ equityPercent }) =>
-    formatPercentage(equityPercent),
+    formatPercentPoints(equityPercent),
   );
   const details = [
     describePrecision(result),

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CaptionText, FigureText, LabelText } from '@/components/common/Typography';
 import { ShadedBar } from '@/components/equity/ShadedBar';
 import type { SeatPercentages } from '@/engine/holdem/rounding';
-import { formatPercentage } from '@/engine/text/holdemLabels';
+import { formatPercentPoints } from '@/engine/text/holdemLabels';
 import { SPACE } from '@/theme/metrics';
 
 interface SeatEquityBarProps {
@@ -16,7 +16,7 @@ interface SeatEquityBarProps {
 export function SeatEquityBar({ name, percentages }: SeatEquityBarProps): ReactNode {
   const { winPercent = 0, tiePercent = 0, equityPercent = 0 } = percentages ?? {};
   const [win, tie, equity] = [winPercent, tiePercent, equityPercent].map((percent) =>
-    percentages ? formatPercentage(percent) : '–',
+    percentages ? formatPercentPoints(percent) : '–',
   );
 
   return (

@@ -11,7 +11,7 @@ import { ToolButton } from '@/components/common/ToolButton';
 import { useHoldemInput } from '@/components/holdem/useHoldemInput';
 import { countRangeCombos, getRangePercent } from '@/engine/holdem/ranges/rangeSize';
 import { countSeatCombos } from '@/engine/holdem/scenario';
-import { formatPercentage, formatSeatName } from '@/engine/text/holdemLabels';
+import { formatPercentPoints, formatSeatName } from '@/engine/text/holdemLabels';
 import { formatInteger } from '@/engine/text/numbers';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useCalculator } from '@/hooks/useStores';
@@ -85,7 +85,7 @@ function RangePicker({ seatIndex }: RangePickerProps): ReactNode {
         <FigureStrip>
           <LabelledFigure
             label="Selected"
-            value={formatPercentage(getRangePercent(range, variant))}
+            value={formatPercentPoints(getRangePercent(range, variant))}
             color="goldBright"
           />
           <LabelledFigure label="Combos" value={formatInteger(countRangeCombos(range, variant))} />

@@ -17,10 +17,10 @@ export function DataPanel(): ReactNode {
   const resetAllData = useResetAllData();
   const isFocused = useIsFocused();
   const [transfer] = useState(() => createTransferStore(stores, services));
-  const { exportAllData, chooseFile, dismiss } = transfer.getState();
+  const { exportAllData, chooseFile, dismissTransfer } = transfer.getState();
 
   // A preview is valid only while no other screen can change the data.
-  useEffect(() => (isFocused ? dismiss : undefined), [isFocused, dismiss]);
+  useEffect(() => (isFocused ? dismissTransfer : undefined), [isFocused, dismissTransfer]);
 
   function askBeforeReset(): void {
     stores.overlays.getState().showDialog({

@@ -14,8 +14,9 @@ function isExportStep(step: TransferStep): boolean {
 }
 
 function StepButtons({ transfer, step }: TransferStepProps): ReactNode {
-  const { exportAllData, shareFile, chooseFile, confirmImport, dismiss } = transfer.getState();
-  const doneButton = <Button label="Done" variant="primary" onPress={dismiss} />;
+  const { exportAllData, shareFile, chooseFile, confirmImport, dismissTransfer } =
+    transfer.getState();
+  const doneButton = <Button label="Done" variant="primary" onPress={dismissTransfer} />;
 
   switch (step.name) {
     case 'working':
@@ -53,7 +54,7 @@ export function TransferSheet({ transfer }: Pick<TransferStepProps, 'transfer'>)
       title={isExportStep(step) ? 'Export all data' : 'Import data'}
       isOpen={isOpen}
       footer={<StepButtons transfer={transfer} step={step} />}
-      onClose={transfer.getState().dismiss}
+      onClose={transfer.getState().dismissTransfer}
     >
       <TransferStepView transfer={transfer} step={step} />
     </BottomSheet>

@@ -21,10 +21,10 @@ export function StartupBoundary({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...GLYPH_FONT_ASSETS });
   const [lifecycle] = useState(() => createLifecycleStore(services));
-  const { phase, start, takeOver, resetAllData } = useStore(lifecycle);
+  const { phase, startLifecycle, takeOverLock, resetAllData } = useStore(lifecycle);
   const canRender = phase.name !== 'starting' && (areFontsLoaded || fontError !== null);
 
-  useEffect(() => start(), [start]);
+  useEffect(() => startLifecycle(), [startLifecycle]);
 
   useEffect(() => {
     if (canRender) SplashScreen.hide();
@@ -32,7 +32,7 @@ export function StartupBoundary({ children }: PropsWithChildren): ReactNode {
 
   if (phase.name === 'failed') throw phase.error;
   if (!canRender) return null;
-  if (phase.name === 'waitingForTab') return <WaitingTabScreen onTakeOver={takeOver} />;
+  if (phase.name === 'waitingForTab') return <WaitingTabScreen onTakeOver={takeOverLock} />;
   if (phase.name !== 'ready') {
     return (
       <Screen title="Cutcard" isTab>

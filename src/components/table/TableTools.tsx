@@ -9,7 +9,7 @@ import { ToolButton } from '@/components/common/ToolButton';
 import { CaptionText } from '@/components/common/Typography';
 import { DeckVisualizerSheet } from '@/components/deck/DeckVisualizerSheet';
 import type { RulePreset } from '@/engine/presets/preset';
-import type { ShoeState } from '@/engine/session/sessionState';
+import type { TrackedShoe } from '@/engine/session/sessionState';
 import type { DealingPace, TableConfig } from '@/engine/table/tableConfig';
 import { useActiveSession } from '@/hooks/useStores';
 
@@ -19,7 +19,7 @@ interface TableToolsProps {
   readonly preset: RulePreset;
   readonly config: TableConfig;
   /** The shoe as far as it has been shown. */
-  readonly shoe: ShoeState;
+  readonly shoe: TrackedShoe;
   readonly canHint: boolean;
   readonly canCheck: boolean;
   onHint(): void;

@@ -2,8 +2,7 @@ import type { RankCounts } from '../shoe/shoe';
 import type { Action, Situation } from './actions';
 import type { BlackjackRules } from './rules';
 
-export const ESTIMATE_REASONS = ['timeout', 'insufficientCards', 'dealerBlackjack'] as const;
-export type EstimateReason = (typeof ESTIMATE_REASONS)[number];
+export type EstimateReason = 'timeout' | 'insufficientCards' | 'dealerBlackjack';
 
 export const DEALER_OUTCOMES = ['17', '18', '19', '20', '21', 'bust'] as const;
 

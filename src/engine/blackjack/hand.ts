@@ -1,4 +1,5 @@
 import type { Card, Rank } from '../cards/card';
+import { getBestTotal, shouldDealerDraw } from './values';
 
 export interface HandTotal {
   readonly total: number;
@@ -23,11 +24,16 @@ export function getHandTotal(cards: readonly Card[]): HandTotal {
     hardTotal += getCardValue(card);
     hasAce ||= card.rank === 'A';
   }
-  const isSoft = hasAce && hardTotal <= 11;
-  return { total: isSoft ? hardTotal + 10 : hardTotal, isSoft };
+  const total = getBestTotal(hardTotal, hasAce);
+  return { total, isSoft: total > hardTotal };
 }
 
 /** Any two ten-value cards are a pair. */
 export function isPair(cards: readonly Card[]): boolean {
   return cards.length === 2 && getCardValue(cards[0]) === getCardValue(cards[1]);
+}
+
+export function isDealerHandOpen(cards: readonly Card[], h17: boolean): boolean {
+  const { total, isSoft } = getHandTotal(cards);
+  return shouldDealerDraw(isSoft ? total - 10 : total, isSoft, h17);
 }

@@ -1,12 +1,12 @@
 import type { ActionEvs } from './evaluation';
 import type { BlackjackRules } from './rules';
-import { ACE_VALUE, TEN_VALUE } from './values';
+import { canDealerHaveBlackjack } from './values';
 
 const SURRENDER_EV = -0.5;
 
 /** Whether surrender is offered while the dealer may still have a blackjack. */
 export function isSurrenderBeforePeek(rules: BlackjackRules, upValue: number): boolean {
-  return rules.surrender === 'early' && (upValue === ACE_VALUE || upValue === TEN_VALUE);
+  return rules.surrender === 'early' && canDealerHaveBlackjack(upValue);
 }
 
 /** A dealer blackjack takes the initial bet only. */

@@ -31,3 +31,8 @@ export function getBestTotal(hardTotal: number, hasAce: boolean): number {
 export function shouldDealerDraw(hardTotal: number, hasAce: boolean, h17: boolean): boolean {
   return getBestTotal(hardTotal, hasAce) < 17 || (h17 && hasAce && hardTotal === 7);
 }
+
+/** The dealer peeks under exactly these up cards. */
+export function canDealerHaveBlackjack(upValue: number): boolean {
+  return upValue === ACE_VALUE || upValue === TEN_VALUE;
+}

@@ -1,9 +1,9 @@
 import { createSituation, type Situation } from '../blackjack/actions';
-import { RANKS, type Card, type Rank } from '../cards/card';
+import { excludeCards, RANKS, type Card, type Rank } from '../cards/card';
 import type { RulePreset } from '../presets/preset';
-import { getPendingDecision } from '../session/loggedHand';
+import { getLoggedHand, getPendingDecision } from '../session/loggedHand';
 import type { Session } from '../session/session';
-import { createShoeState, type LoadedSession, type ShoeState } from '../session/sessionState';
+import { createTrackedShoe, type LoadedSession, type TrackedShoe } from '../session/sessionState';
 import type { CardRecipient } from '../session/step';
 import { createRankCounts, removeCards } from '../shoe/shoe';
 import type { BlackjackDraft } from './blackjackDraft';
@@ -12,7 +12,7 @@ import type { BlackjackDraft } from './blackjackDraft';
 export interface BlackjackScenario {
   readonly rules: RulePreset;
   /** The entered cards are out of it, unless `overdrawnRank` is set. */
-  readonly shoe: ShoeState;
+  readonly shoe: TrackedShoe;
   /** Null until two player cards and the up card are entered. */
   readonly situation: Situation | null;
   /** A rank of which the draft uses more cards than the shoe has. */
@@ -36,24 +36,18 @@ function listHandCards({ playerCards, dealerUp }: BlackjackDraft): Card[] {
 }
 
 function listLatestHandCards({ steps }: Session, recipient: CardRecipient): Card[] {
-  const startIndex = steps.findLastIndex(({ kind }) => kind === 'handStart' || kind === 'shuffle');
-  if (steps[startIndex]?.kind !== 'handStart') return [];
+  const hand = getLoggedHand(steps);
+  if (!hand) return [];
   return steps
-    .slice(startIndex)
+    .slice(hand.startStepIndex)
     .flatMap((step) => (step.kind === 'card' && step.recipient === recipient ? [step.card] : []));
 }
 
-/** The multiset difference, by rank. */
-function subtractRanks(cards: readonly Card[], subtracted: readonly Card[]): Card[] {
-  const remaining = [...cards];
-  for (const { rank } of subtracted) {
-    const cardIndex = remaining.findIndex((card) => card.rank === rank);
-    if (cardIndex !== -1) remaining.splice(cardIndex, 1);
-  }
-  return remaining;
+function excludeRanks(cards: readonly Card[], excludedCards: readonly Card[]): Card[] {
+  return excludeCards(cards, excludedCards, (card) => card.rank);
 }
 
-function buildScenario(
+function applyDraft(
   { playerCards, dealerUp }: BlackjackDraft,
   rules: RulePreset,
   cardsSeen: readonly Card[],
@@ -64,7 +58,7 @@ function buildScenario(
   const overdrawnRank = RANKS.find((rank) => unseen[rank] < 0) ?? null;
   return {
     rules,
-    shoe: createShoeState(rules, overdrawnRank === null ? allCards : cardsSeen),
+    shoe: createTrackedShoe(rules, overdrawnRank === null ? allCards : cardsSeen),
     situation: dealerUp && playerCards.length >= 2 ? createSituation(playerCards, dealerUp) : null,
     overdrawnRank,
     isHandLogged: false,
@@ -72,7 +66,7 @@ function buildScenario(
 }
 
 export function buildFreshScenario(draft: BlackjackDraft, preset: RulePreset): BlackjackScenario {
-  return buildScenario(draft, preset, [], [...draft.removedCards, ...listHandCards(draft)]);
+  return applyDraft(draft, preset, [], [...draft.removedCards, ...listHandCards(draft)]);
 }
 
 /** A hand that repeats or extends the session's latest one takes out only its new cards. */
@@ -87,17 +81,17 @@ export function buildSessionScenario(
     dealerUp !== null &&
     playerCards.length >= 2 &&
     dealerUp.rank === listLatestHandCards(session, 'dealer').at(0)?.rank &&
-    subtractRanks(playerCards.slice(0, 2), loggedPlayerCards).length === 0;
+    excludeRanks(playerCards.slice(0, 2), loggedPlayerCards).length === 0;
   if (!isHandLogged) {
-    return buildScenario(draft, session.presetSnapshot, state.cardsSeen, listHandCards(draft));
+    return applyDraft(draft, session.presetSnapshot, state.cardsSeen, listHandCards(draft));
   }
 
-  const newCards = subtractRanks(playerCards, loggedPlayerCards);
+  const newCards = excludeRanks(playerCards, loggedPlayerCards);
   const pending = getLoggerSituation(loaded);
   const splitHandCount =
     pending?.playerCards[0].rank === playerCards[0].rank ? pending.splitHandCount : 1;
   return {
-    ...buildScenario(draft, session.presetSnapshot, state.cardsSeen, newCards),
+    ...applyDraft(draft, session.presetSnapshot, state.cardsSeen, newCards),
     situation: { ...createSituation(playerCards, dealerUp), splitHandCount },
     isHandLogged,
   };

@@ -1,15 +1,14 @@
 import { formatCardCode, hasSuit, type Card, type SuitedCard } from '../cards/card';
 import { buildDeck, isRankInDeck, type DeckVariant } from '../cards/deck';
-import type { EquityInput, HoldemDeal } from '../holdem/equity';
+import { listKnownCards, type EquityInput, type HoldemDeal } from '../holdem/equity';
 import type { CardLocation, InputProblem, ProblemKind } from '../holdem/validation';
-import { createShoeState, type ShoeState } from '../session/sessionState';
+import { createTrackedShoe, type TrackedShoe } from '../session/sessionState';
 import { isSameArea, type HoldemDraft } from './holdemDraft';
 
 const INCOMPLETE_AREA_KINDS: readonly ProblemKind[] = ['emptySeat', 'holeCardCount', 'boardSize'];
 
-export function getUsedCardCodes({ seats, board, dead }: HoldemDeal): Set<string> {
-  const cards = [...seats.flatMap((seat) => seat.cards ?? []), ...board, ...dead];
-  return new Set(cards.map(formatCardCode));
+export function getUsedCardCodes(deal: HoldemDeal): Set<string> {
+  return new Set(listKnownCards(deal).map(formatCardCode));
 }
 
 /** A logged card that is also in a seat or on the board is the same card, so it is not dead. */
@@ -28,10 +27,10 @@ export function buildEquityInput(
 }
 
 /** The deck without the cards of `input`, which may be invalid. */
-export function getRemainingDeck(input: EquityInput): ShoeState {
+export function getRemainingDeck(input: EquityInput): TrackedShoe {
   const usedCodes = getUsedCardCodes(input);
   const usedCards = buildDeck(input.variant).filter((card) => usedCodes.has(formatCardCode(card)));
-  return createShoeState({ decks: 1, variant: input.variant }, usedCards);
+  return createTrackedShoe({ decks: 1, variant: input.variant }, usedCards);
 }
 
 /** True if `problem` only means that the user has not finished entering the deal. */

@@ -1,3 +1,5 @@
+import { clampValue } from '@/engine/math/arithmetic';
+
 import {
   getHandCodeAt,
   GRID_SIZE,
@@ -15,7 +17,7 @@ export interface GridPoint {
 const CORNER_DISTANCE = 0.65;
 
 export function clampGridIndex(index: number): number {
-  return Math.min(GRID_SIZE - 1, Math.max(0, index));
+  return clampValue(index, 0, GRID_SIZE - 1);
 }
 
 export function getNearestCell({ x, y }: GridPoint): GridPosition {

@@ -45,3 +45,17 @@ export function parseSuitedCardCodes(text: string): SuitedCard[] {
   }
   return cards;
 }
+
+/** Removes one copy from `cards` for each of `excludedCards`. Cards match if `getKey` is equal. */
+export function excludeCards(
+  cards: readonly Card[],
+  excludedCards: readonly Card[],
+  getKey: (card: Card) => string = formatCardCode,
+): Card[] {
+  const excludedKeys = excludedCards.map(getKey);
+  return cards.filter((card) => {
+    const keyIndex = excludedKeys.indexOf(getKey(card));
+    if (keyIndex >= 0) excludedKeys.splice(keyIndex, 1);
+    return keyIndex < 0;
+  });
+}

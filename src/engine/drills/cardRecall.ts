@@ -3,14 +3,10 @@ import { buildDeck } from '../cards/deck';
 import { shuffleItems, type RandomSource } from '../random/random';
 import { formatRank } from '../text/cardLabels';
 import { formatQuantity } from '../text/numbers';
-import type { DrillAnswer } from './drillResult';
+import { countCorrectAnswers, type DrillAnswer } from './drillResult';
 import { gradeText } from './drillSession';
 
 export const RECALL_LENGTH = { min: 3, max: 26 } as const;
-
-function countCorrectAnswers(answers: readonly DrillAnswer[]): number {
-  return answers.filter((answer) => answer.isCorrect).length;
-}
 
 /** The longest run recalled, or 0 if none was. */
 export function getRecallSpan(answers: readonly DrillAnswer[]): number {

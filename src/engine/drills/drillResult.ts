@@ -60,3 +60,7 @@ export interface DrillResult extends DrillTotals {
   /** The cards that a count drill did not deal. */
   readonly heldBackCards?: readonly Card[];
 }
+
+export function countCorrectAnswers(answers: readonly DrillAnswer[]): number {
+  return answers.filter((answer) => answer.isCorrect).length;
+}

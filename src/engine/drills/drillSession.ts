@@ -3,7 +3,12 @@ import { SIX_DECK_PRESET, type RulePreset } from '../presets/preset';
 import type { RandomSource } from '../random/random';
 import { createSession, type Session } from '../session/session';
 import type { Step } from '../session/step';
-import type { DrillAnswer, DrillKind, DrillResult } from './drillResult';
+import {
+  countCorrectAnswers,
+  type DrillAnswer,
+  type DrillKind,
+  type DrillResult,
+} from './drillResult';
 
 /** What a finished run reports. Omitted fields do not apply to its drill. */
 export interface DrillOutcome extends Partial<
@@ -51,7 +56,7 @@ export function createDrillSession(
     ...outcome,
     durationMs: Math.round(outcome.durationMs),
     items: outcome.answers.length,
-    correctCount: outcome.answers.filter((answer) => answer.isCorrect).length,
+    correctCount: countCorrectAnswers(outcome.answers),
   };
   return createSession(
     { type: 'drill', presetSnapshot: preset, steps, drill },

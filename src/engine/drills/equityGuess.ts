@@ -1,3 +1,5 @@
+import { sumValues } from '@/engine/math/arithmetic';
+
 import type { SuitedCard } from '../cards/card';
 import { buildDeck } from '../cards/deck';
 import type { EquityInput } from '../holdem/equity';
@@ -66,6 +68,6 @@ export function gradeEquityGuess(
 }
 
 export function getMeanGuessError(answers: readonly DrillAnswer[]): number {
-  const errorSum = answers.reduce((sum, answer) => sum + getGuessError(answer), 0);
+  const errorSum = sumValues(answers.map(getGuessError));
   return Math.round((errorSum / answers.length) * 100) / 100;
 }

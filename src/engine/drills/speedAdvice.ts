@@ -1,3 +1,5 @@
+import { clampValue } from '@/engine/math/arithmetic';
+
 import { getDrillAccuracy, getDrillPace, isCountDrill } from './drillRecords';
 import type { DrillTotals } from './drillResult';
 
@@ -28,7 +30,7 @@ export function suggestSpeed(
   range: { readonly min: number; readonly max: number },
 ): SpeedAdvice {
   function clampSpeed(speedSec: number): number {
-    return Math.min(range.max, Math.max(range.min, Math.round(speedSec * 10) / 10));
+    return clampValue(Math.round(speedSec * 10) / 10, range.min, range.max);
   }
 
   const [latest] = runs;

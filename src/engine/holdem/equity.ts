@@ -36,3 +36,8 @@ export interface EquityResult {
   /** Half-width of the widest seat's 95% confidence interval, as a fraction; 0 when exact. */
   readonly margin: number;
 }
+
+/** The cards in the seats, on the board and dead. Duplicates are kept. */
+export function listKnownCards({ seats, board, dead }: HoldemDeal): SuitedCard[] {
+  return [...seats.flatMap((seat) => seat.cards ?? []), ...board, ...dead];
+}

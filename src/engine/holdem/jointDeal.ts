@@ -1,4 +1,5 @@
-import { sumValues } from './combinatorics';
+import { sumValues } from '@/engine/math/arithmetic';
+
 import { CARD_COUNT, getSingleCard, hasOverlap, type CardSet } from './evaluator/cardSet';
 import { HOLE_CARD_COUNT, type Scenario } from './scenario';
 

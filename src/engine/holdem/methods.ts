@@ -1,4 +1,4 @@
-import { isEnumerationAffordable } from './enumeration/enumerateDeals';
+import { isEnumerationFeasible } from './enumeration/enumerateDeals';
 import type { EquityInput } from './equity';
 import { buildScenario, FLOP_SIZE, hasOnlyKnownHands } from './scenario';
 
@@ -16,7 +16,7 @@ export function getDefaultMethod(input: EquityInput): EquityMethod {
 /** Accepts unfinished input. Sampling is not offered where the default is already exact. */
 export function listOfferedMethods(input: EquityInput): readonly EquityMethod[] {
   if (getDefaultMethod(input) === 'exact') return ['exact'];
-  if (hasOnlyKnownHands(input) || isEnumerationAffordable(buildScenario(input))) {
+  if (hasOnlyKnownHands(input) || isEnumerationFeasible(buildScenario(input))) {
     return EQUITY_METHODS;
   }
   return ['sample20k', 'sample100k'];

@@ -1,12 +1,11 @@
 import type { SuitedCard } from '../cards/card';
-import type { Task } from '../tasks/task';
+import { scaleProgress, type Task } from '../tasks/task';
 import { buildExactReport, enumerateEquity, sampleEquity } from './calculateEquity';
-import { isEnumerationAffordable, shouldSweep } from './enumeration/enumerateDeals';
+import { isEnumerationFeasible, shouldSweep } from './enumeration/enumerateDeals';
 import { sweepHeadsUp } from './enumeration/headsUpSweep';
 import type { EquityInput, EquityResult } from './equity';
 import { CARD_COUNT, getCardId } from './evaluator/cardSet';
 import { hasJointDeal } from './jointDeal';
-import { scaleProgress } from './progress';
 import { buildScenario, listUnseenCards, type Scenario } from './scenario';
 import { countDeals, createTally } from './tally';
 
@@ -39,7 +38,7 @@ export function* calculateCardResults(input: EquityInput): Task<CardResult[]> {
   if (shouldSweep(scenario)) return yield* sweepCards(scenario, cards);
 
   // Here a two-card runout is enumerated once for each of its cards.
-  const isExact = isEnumerationAffordable(scenario, scenario.runoutSize);
+  const isExact = isEnumerationFeasible(scenario, scenario.runoutSize);
   const cardResults: CardResult[] = [];
   for (const [index, card] of cards.entries()) {
     yield index / cards.length;

@@ -1,13 +1,13 @@
+import { sumValues } from '@/engine/math/arithmetic';
+
 import type { SuitedCard } from '../cards/card';
-import type { Task } from '../tasks/task';
+import { scaleProgress, type Task } from '../tasks/task';
 import { sampleEquity } from './calculateEquity';
-import { sumValues } from './combinatorics';
 import type { EquityInput, EquityResult, HoldemDeal } from './equity';
 import { encodeCards } from './evaluator/cardSet';
 import { scoreCards } from './evaluator/evaluator';
 import { SAMPLE_SIZES } from './methods';
 import { addBoardCard, calculateCardResults, type CardResult } from './nextCardResults';
-import { scaleProgress } from './progress';
 import { buildScenario, FLOP_SIZE, FULL_BOARD_SIZE, hasOnlyKnownHands } from './scenario';
 import { assertValidInput } from './validation';
 

@@ -1,4 +1,5 @@
-import { sumValues } from './combinatorics';
+import { sumValues } from '@/engine/math/arithmetic';
+
 import type { SeatEquity } from './equity';
 
 const TENTHS_PER_POT = 1000;

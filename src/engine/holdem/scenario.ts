@@ -1,6 +1,6 @@
 import type { SuitedCard } from '../cards/card';
 import { buildDeck } from '../cards/deck';
-import type { EquityInput, HoldemDeal, Seat } from './equity';
+import { listKnownCards, type EquityInput, type HoldemDeal, type Seat } from './equity';
 import {
   EMPTY_CARD_SET,
   encodeCards,
@@ -37,10 +37,9 @@ export function hasOnlyKnownHands(deal: HoldemDeal): boolean {
   return countRangeSeats(deal) === 0;
 }
 
-export function listUnseenCards({ seats, board, dead, variant }: EquityInput): SuitedCard[] {
-  const knownCards = [...seats.flatMap((seat) => seat.cards ?? []), ...board, ...dead];
-  const knownIds = new Set(knownCards.map(getCardId));
-  return buildDeck(variant).filter((card) => !knownIds.has(getCardId(card)));
+export function listUnseenCards(input: EquityInput): SuitedCard[] {
+  const knownIds = new Set(listKnownCards(input).map(getCardId));
+  return buildDeck(input.variant).filter((card) => !knownIds.has(getCardId(card)));
 }
 
 function listRangeCombos(range: readonly string[], unseen: CardSet): CardSet[] {

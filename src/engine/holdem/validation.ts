@@ -1,3 +1,5 @@
+import { formatQuantity } from '@/engine/text/numbers';
+
 import { formatCardCode, type SuitedCard } from '../cards/card';
 import { isRankInDeck } from '../cards/deck';
 import { describeCard } from '../text/cardLabels';
@@ -41,7 +43,7 @@ export interface InputProblem {
   readonly cards: readonly CardLocation[];
 }
 
-interface PlacedCard {
+interface LocatedCard {
   readonly card: SuitedCard;
   readonly locations: CardLocation[];
 }
@@ -59,13 +61,13 @@ function getSeatArea(seatIndex: number): InputArea {
   return { area: 'seat', seatIndex };
 }
 
-function listPlacedCards({ seats, board, dead }: EquityInput): PlacedCard[] {
-  const cardsByCode = new Map<string, PlacedCard>();
+function listLocatedCards({ seats, board, dead }: EquityInput): LocatedCard[] {
+  const cardsByCode = new Map<string, LocatedCard>();
   function addCards(cards: readonly SuitedCard[], area: InputArea): void {
     cards.forEach((card, cardIndex) => {
-      const placed = cardsByCode.get(formatCardCode(card)) ?? { card, locations: [] };
-      placed.locations.push({ ...area, cardIndex });
-      cardsByCode.set(formatCardCode(card), placed);
+      const located = cardsByCode.get(formatCardCode(card)) ?? { card, locations: [] };
+      located.locations.push({ ...area, cardIndex });
+      cardsByCode.set(formatCardCode(card), located);
     });
   }
   seats.forEach((seat, seatIndex) => addCards(seat.cards ?? [], getSeatArea(seatIndex)));
@@ -75,7 +77,7 @@ function listPlacedCards({ seats, board, dead }: EquityInput): PlacedCard[] {
 }
 
 function findCardProblems(input: EquityInput): InputProblem[] {
-  return listPlacedCards(input).flatMap(({ card, locations }) => {
+  return listLocatedCards(input).flatMap(({ card, locations }) => {
     if (!isRankInDeck(card.rank, input.variant)) {
       const message = `The Spanish deck has no ${describeCard(card)}`;
       return [createProblem('cardNotInDeck', message, locations, locations)];
@@ -114,7 +116,7 @@ function findDealProblems(input: EquityInput, scenario: Scenario): InputProblem[
   const neededCount = countRangeSeats(input) * HOLE_CARD_COUNT + scenario.runoutSize;
   const missingCount = neededCount - scenario.unseen.cardIds.length;
   if (missingCount > 0) {
-    const deadCards = missingCount === 1 ? '1 dead card' : `${missingCount} dead cards`;
+    const deadCards = formatQuantity(missingCount, 'dead card');
     const message = `Too few cards are left to finish the deal. Remove ${deadCards}`;
     return [createProblem('notEnoughCards', message, [{ area: 'dead' }])];
   }

@@ -58,3 +58,7 @@ export const STANDARD_HOLDEM_PRESET: RulePreset = {
   game: 'holdem',
   decks: 1,
 };
+
+export function listUserPresets(presets: readonly RulePreset[]): RulePreset[] {
+  return presets.filter((preset) => !preset.builtIn);
+}

@@ -1,3 +1,5 @@
+import { sumValues } from '@/engine/math/arithmetic';
+
 import { getDrillPace, type DrillSummary } from '../drills/drillRecords';
 import type { DrillTotals } from '../drills/drillResult';
 
@@ -29,8 +31,8 @@ export interface DrillTrends {
 }
 
 export function poolRatios(ratios: readonly Ratio[]): number {
-  const numerator = ratios.reduce((sum, ratio) => sum + ratio.numerator, 0);
-  return numerator / ratios.reduce((sum, ratio) => sum + ratio.denominator, 0);
+  const numerator = sumValues(ratios.map((ratio) => ratio.numerator));
+  return numerator / sumValues(ratios.map((ratio) => ratio.denominator));
 }
 
 /** `samples` is newest first; the trend is oldest first. */

@@ -1,3 +1,5 @@
+import { sumValues } from '@/engine/math/arithmetic';
+
 /** Returns a uniform number in [0, 1), as `Math.random` does. */
 export type RandomSource = () => number;
 
@@ -44,7 +46,7 @@ export function shuffleItems<Item>(random: RandomSource, items: readonly Item[])
 
 /** Returns an index of `weights` with a probability proportional to its weight. */
 export function pickWeightedIndex(random: RandomSource, weights: readonly number[]): number {
-  const threshold = random() * weights.reduce((sum, weight) => sum + weight, 0);
+  const threshold = random() * sumValues(weights);
   let cumulativeWeight = 0;
   return weights.findIndex((weight) => {
     cumulativeWeight += weight;

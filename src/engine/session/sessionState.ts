@@ -26,7 +26,7 @@ export interface HoldemHand extends SavedEquity {
 }
 
 /** The shoe since its last shuffle. */
-export interface ShoeState {
+export interface TrackedShoe {
   readonly cardsSeen: readonly Card[];
   readonly runningCount: number;
   readonly unseen: RankCounts;
@@ -35,7 +35,7 @@ export interface ShoeState {
 }
 
 /** Everything that is derived from a session's steps. */
-export interface SessionState extends ShoeState {
+export interface SessionState extends TrackedShoe {
   readonly stepCount: number;
   /** The number of cards seen in all shoes. */
   readonly cardCount: number;
@@ -69,17 +69,17 @@ function createShoeDraft(config: ShoeConfig): ShoeDraft {
 }
 
 /** The number of copies of `card` that can still be dealt. With no suit, of its whole rank. */
-export function countUnseenCopies(shoe: ShoeState, config: ShoeConfig, card: Card): number {
+export function countUnseenCopies(shoe: TrackedShoe, config: ShoeConfig, card: Card): number {
   const rankCount = shoe.unseen[card.rank];
   if (card.suit === null) return rankCount;
   return Math.min(rankCount, config.decks - (shoe.suitedSeenCounts[formatCardCode(card)] ?? 0));
 }
 
-export function getShoeTrueCount(shoe: ShoeState): number {
+export function getShoeTrueCount(shoe: TrackedShoe): number {
   return getTrueCount(shoe.runningCount, sumRankCounts(shoe.unseen));
 }
 
-export function isPenetrationReached(shoe: ShoeState, preset: RulePreset): boolean {
+export function isPenetrationReached(shoe: TrackedShoe, preset: RulePreset): boolean {
   return shoe.cardsSeen.length * 100 >= getShoeSize(preset) * preset.penetration;
 }
 
@@ -97,7 +97,7 @@ function markCardSeen(draft: ShoeDraft, config: ShoeConfig, card: Card): void {
 }
 
 /** The shoe after `cardsSeen`. Throws if a card exceeds its supply. */
-export function createShoeState(config: ShoeConfig, cardsSeen: readonly Card[]): ShoeState {
+export function createTrackedShoe(config: ShoeConfig, cardsSeen: readonly Card[]): TrackedShoe {
   const draft = createShoeDraft(config);
   for (const card of cardsSeen) markCardSeen(draft, config, card);
   return draft;
@@ -111,7 +111,7 @@ function applyStep(draft: StateDraft, rules: BlackjackRules, step: Step): void {
       draft.cardCount += 1;
       break;
     case 'shuffle':
-      Object.assign(draft, createShoeState(rules, step.cardsInPlay));
+      Object.assign(draft, createTrackedShoe(rules, step.cardsInPlay));
       break;
     case 'decision':
     case 'insurance': {

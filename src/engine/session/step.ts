@@ -78,3 +78,7 @@ export const FULL_SHUFFLE_STEP: ShuffleStep = { kind: 'shuffle', cardsInPlay: []
 export function createCardStep(card: Card, recipient: CardRecipient = 'other'): CardStep {
   return { kind: 'card', card, recipient };
 }
+
+export function createInsuranceStep(situation: Situation, isTaken: boolean): InsuranceStep {
+  return { kind: 'insurance', situation, isTaken, isHinted: false, isDeleted: false };
+}

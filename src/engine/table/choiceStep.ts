@@ -1,7 +1,7 @@
 import type { Situation } from '../blackjack/actions';
 import type { BlackjackEvaluation } from '../blackjack/evaluation';
 import { createDecisionStep, type Choice } from '../session/hand';
-import type { DecisionStep, InsuranceStep } from '../session/step';
+import { createInsuranceStep, type DecisionStep, type InsuranceStep } from '../session/step';
 
 /** Insurance is graded from the unseen cards alone, so it does not call `evaluateSituation`. */
 export function createChoiceStep(
@@ -10,8 +10,7 @@ export function createChoiceStep(
   evaluateSituation: () => BlackjackEvaluation,
 ): DecisionStep | InsuranceStep {
   if (choice === 'insure' || choice === 'declineInsurance') {
-    const isTaken = choice === 'insure';
-    return { kind: 'insurance', situation, isTaken, isHinted: false, isDeleted: false };
+    return createInsuranceStep(situation, choice === 'insure');
   }
   return createDecisionStep(situation, choice, evaluateSituation());
 }

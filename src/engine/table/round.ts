@@ -1,7 +1,9 @@
+import { isSurrenderBeforePeek } from '@/engine/blackjack/surrender';
+
 import { createSituation, type Situation } from '../blackjack/actions';
-import { getCardValue, getHandTotal } from '../blackjack/hand';
+import { getCardValue, getHandTotal, isDealerHandOpen } from '../blackjack/hand';
 import type { BlackjackRules } from '../blackjack/rules';
-import { ACE_VALUE, shouldDealerDraw, TEN_VALUE } from '../blackjack/values';
+import { canDealerHaveBlackjack } from '../blackjack/values';
 import type { Card } from '../cards/card';
 import {
   addPlayerCard,
@@ -48,14 +50,12 @@ function updateRound(round: Round, changes: Partial<Round>): Round {
   return { phase, spots, spotIndex, dealerCards, collectedHands };
 }
 
-/** The dealer peeks under an ace or a ten. */
 export function hasPeek({ dealerCards: [upCard] }: Round): boolean {
-  const upValue = getCardValue(upCard);
-  return upValue === ACE_VALUE || upValue === TEN_VALUE;
+  return canDealerHaveBlackjack(getCardValue(upCard));
 }
 
 function hasEarlySurrenderPhase(round: Round, rules: BlackjackRules): boolean {
-  return rules.surrender === 'early' && hasPeek(round);
+  return isSurrenderBeforePeek(rules, getCardValue(round.dealerCards[0]));
 }
 
 function isSpotOpen(hands: PlayerHands): boolean {
@@ -94,9 +94,8 @@ function addDealerCard(round: Round, rules: BlackjackRules, card: Card): Round {
   const dealerCards = [...round.dealerCards, card];
   if (round.phase === 'initialDeal') return updateRound(round, { dealerCards });
 
-  const { total, isSoft } = getHandTotal(dealerCards);
   const mustDraw =
-    shouldDealerDraw(isSoft ? total - 10 : total, isSoft, rules.h17) &&
+    isDealerHandOpen(dealerCards, rules.h17) &&
     round.spots.some((hands) => hands.some((hand) => !findFixedOutcome(hand, hands.length)));
   return updateRound(round, {
     phase: mustDraw ? 'dealerTurn' : 'finished',

@@ -1,4 +1,4 @@
-import { formatCardCode, type Card } from '../cards/card';
+import { excludeCards, type Card } from '../cards/card';
 import type { RulePreset } from '../presets/preset';
 import { createSeededRandom, pickSeed } from '../random/random';
 import type { CardStep, Step } from '../session/step';
@@ -99,16 +99,6 @@ function applyCard(table: TableState, step: CardStep): TableState {
     round,
     dealtCount: dealtCount + 1,
     holeCard: table.shoe.getCard(dealtCount),
-  });
-}
-
-/** Removes one copy from `cards` for each of `excludedCards`. */
-function excludeCards(cards: readonly Card[], excludedCards: readonly Card[]): Card[] {
-  const excludedCodes = excludedCards.map(formatCardCode);
-  return cards.filter((card) => {
-    const codeIndex = excludedCodes.indexOf(formatCardCode(card));
-    if (codeIndex >= 0) excludedCodes.splice(codeIndex, 1);
-    return codeIndex < 0;
   });
 }
 

@@ -1,7 +1,7 @@
 import { ACTIONS, type Action } from '../blackjack/actions';
 import type { ChartCell } from '../blackjack/chart';
 import type { ActionEvs } from '../blackjack/evaluation';
-import { ACE_VALUE, TEN_VALUE } from '../blackjack/values';
+import { canDealerHaveBlackjack } from '../blackjack/values';
 import { CHOICE_LABELS } from './blackjackLabels';
 import { formatEvDifference, formatPercent } from './numbers';
 
@@ -45,8 +45,9 @@ export function describeCellAction({ action, fallback }: ChartCell): string {
 }
 
 function describeDealerBust({ address, dealerBustChance }: ChartCell): string {
-  const canHaveBlackjack = address.upValue === ACE_VALUE || address.upValue === TEN_VALUE;
-  const subject = canHaveBlackjack ? 'A dealer without blackjack' : 'The dealer';
+  const subject = canDealerHaveBlackjack(address.upValue)
+    ? 'A dealer without blackjack'
+    : 'The dealer';
   return `${subject} busts ${formatPercent(dealerBustChance)} of the time with this up card.`;
 }
 

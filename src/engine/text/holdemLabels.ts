@@ -17,7 +17,7 @@ export function describeLocation(location: CardLocation): string {
 }
 
 /** `percent` is in [0, 100]. */
-export function formatPercentage(percent: number): string {
+export function formatPercentPoints(percent: number): string {
   return formatPercent(percent / 100);
 }
 
@@ -30,7 +30,7 @@ export function describeSeat({ cards, range }: Seat): string {
 }
 
 export function formatMargin(margin: number): string {
-  return `±${formatPercentage(roundMarginPercent(margin))}`;
+  return `±${formatPercentPoints(roundMarginPercent(margin))}`;
 }
 
 /** Returns "Exact · 990 iterations" or "±0.3% · 20,000 iterations". */

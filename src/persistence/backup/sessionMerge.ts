@@ -3,6 +3,7 @@ import type { Session } from '@/engine/session/session';
 import type { LoadedSession } from '@/engine/session/sessionState';
 import { getSessionTitle, summarizeSession, type SessionSummary } from '@/engine/session/summary';
 import { formatDateTime } from '@/engine/text/time';
+import { compareNewestFirst } from '@/persistence/recordList';
 import { processInBatches } from '@/services/batchRunner';
 import type { Clock } from '@/services/clock';
 import type { TaskOptions } from '@/services/taskRunner';
@@ -82,6 +83,6 @@ export async function planSessionMerge(
   }
 
   await processInBatches(file.sessions, planEntries, clock, options);
-  merge.added.sort((left, right) => (left.summary.id < right.summary.id ? 1 : -1));
+  merge.added.sort((left, right) => compareNewestFirst(left.summary, right.summary));
   return { ...merge, unfinished };
 }

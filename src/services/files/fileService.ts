@@ -6,7 +6,7 @@ export interface PickedFile {
   /** Decodes the file as UTF-8. */
   readText(): Promise<string>;
   /** Frees the picker's temporary copy. The user's file is not affected. */
-  release(): void;
+  releaseCopy(): void;
 }
 
 export interface FileService {

@@ -37,7 +37,7 @@ export const phoneFileService: FileService = {
       // Some Android providers give the picker no size.
       sizeBytes: cachedCopy.size,
       readText: () => cachedCopy.text(),
-      release() {
+      releaseCopy() {
         if (cachedCopy.exists) cachedCopy.delete();
       },
     };

@@ -30,7 +30,7 @@ export const webFileService: FileService = {
       name: file.name,
       sizeBytes: file.size,
       readText: () => file.text(),
-      release: () => URL.revokeObjectURL(uri),
+      releaseCopy: () => URL.revokeObjectURL(uri),
     };
   },
 

@@ -7,13 +7,13 @@ const broadcastTabLock: TabLock = {
     const channel = new BroadcastChannel(LOCK_NAME);
     channel.addEventListener('message', () => onChange(false));
 
-    function takeOver(): void {
-      channel.postMessage('takeOver');
+    function takeOverLock(): void {
+      channel.postMessage('takeOverLock');
       onChange(true);
     }
 
-    takeOver();
-    return { takeOver, release: () => channel.close() };
+    takeOverLock();
+    return { takeOverLock, releaseLock: () => channel.close() };
   },
 };
 

@@ -1,8 +1,8 @@
 export interface TabLockHandle {
   /** Takes the lock from the tab that holds it. */
-  takeOver(): void;
+  takeOverLock(): void;
   /** Gives up the lock or the wait for it. The listener is not called again. */
-  release(): void;
+  releaseLock(): void;
 }
 
 /** Lets one running copy of the app use the storage at a time. */
@@ -15,6 +15,6 @@ export interface TabLock {
 export const singleInstanceLock: TabLock = {
   requestLock(onChange) {
     onChange(true);
-    return { takeOver: () => undefined, release: () => undefined };
+    return { takeOverLock: () => undefined, releaseLock: () => undefined };
   },
 };

@@ -53,7 +53,7 @@ export function createWebLocksTabLock(locks: LockManager, isReload: boolean): Ta
       }
 
       startRequest(isReload);
-      return { takeOver: () => startRequest(true), release: () => controller.abort() };
+      return { takeOverLock: () => startRequest(true), releaseLock: () => controller.abort() };
     },
   };
 }

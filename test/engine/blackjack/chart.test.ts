@@ -8,7 +8,7 @@ import { RANKS } from '@/engine/cards/card';
 import { SINGLE_DECK_PRESET } from '@/engine/presets/preset';
 import { runTaskToCompletion } from '@/engine/tasks/task';
 
-import { createInput, evaluateExactly, type InputOptions } from './support/inputs';
+import { createInput, getExactEvaluation, type InputOptions } from './support/inputs';
 
 describe('deriveChartAction', () => {
   test.each<[string, InputOptions, string]>([
@@ -82,7 +82,7 @@ describe('deriveChart', () => {
   });
 
   test("a cell of one hand carries that hand's figures", () => {
-    const { actionEvs, dealer } = evaluateExactly(createInput('88 v T', { rules }));
+    const { actionEvs, dealer } = getExactEvaluation(createInput('88 v T', { rules }));
 
     expect(getChartCell(chart, { section: 'pairs', row: 8, upValue: 10 })).toMatchObject({
       actionEvs: Object.fromEntries(

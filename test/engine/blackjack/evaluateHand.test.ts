@@ -1,4 +1,4 @@
-import { createInput, evaluateExactly, evaluateInput } from './support/inputs';
+import { createInput, getExactEvaluation, evaluateInput } from './support/inputs';
 
 describe('EVs on six decks', () => {
   test.each([
@@ -8,29 +8,33 @@ describe('EVs on six decks', () => {
     ['65 v T', 'double', 0.1785],
     ['65 v T', 'hit', 0.1186],
   ] as const)('%s: %s is worth %d', (label, action, expected) => {
-    expect(evaluateExactly(createInput(label)).actionEvs[action]).toBeCloseTo(expected, 4);
+    expect(getExactEvaluation(createInput(label)).actionEvs[action]).toBeCloseTo(expected, 4);
   });
 
   test('standing on 16 against a ten beats hitting once twenty low cards are gone', () => {
-    const { actionEvs } = evaluateExactly(createInput('T6 v T', { seenCodes: '23456'.repeat(4) }));
+    const { actionEvs } = getExactEvaluation(
+      createInput('T6 v T', { seenCodes: '23456'.repeat(4) }),
+    );
 
     expect(actionEvs.stand).toBeCloseTo(-0.5665, 4);
     expect(actionEvs.hit).toBeCloseTo(-0.5838, 4);
   });
 
   test('only legal actions have an EV', () => {
-    const { actionEvs } = evaluateExactly(createInput('A34 v 4', { rules: { surrender: 'late' } }));
+    const { actionEvs } = getExactEvaluation(
+      createInput('A34 v 4', { rules: { surrender: 'late' } }),
+    );
 
     expect(Object.keys(actionEvs)).toEqual(['hit', 'stand']);
   });
 
   test('hitting hard 21 always loses', () => {
-    expect(evaluateExactly(createInput('T65 v 9')).actionEvs.hit).toBe(-1);
+    expect(getExactEvaluation(createInput('T65 v 9')).actionEvs.hit).toBe(-1);
   });
 });
 
 describe('surrender', () => {
-  const evsAfterPeek = evaluateExactly(createInput('88 v A')).actionEvs;
+  const evsAfterPeek = getExactEvaluation(createInput('88 v A')).actionEvs;
 
   test('late surrender is worth -0.5 and changes no other EV', () => {
     expect(evaluateInput(createInput('88 v A', { rules: { surrender: 'late' } }))).toMatchObject({
@@ -57,13 +61,13 @@ describe('surrender', () => {
   test('declined early surrender leaves the EVs after the peek', () => {
     const input = createInput('88 v A', { rules: { surrender: 'early' }, isSurrenderClosed: true });
 
-    expect(evaluateExactly(input).actionEvs).toEqual(evsAfterPeek);
+    expect(getExactEvaluation(input).actionEvs).toEqual(evsAfterPeek);
   });
 
   test('an up card that cannot make a blackjack has no peek to precede', () => {
     const input = createInput('T6 v 9', { rules: { surrender: 'early' } });
 
-    expect(evaluateExactly(input).isBeforePeek).toBe(false);
+    expect(getExactEvaluation(input).isBeforePeek).toBe(false);
   });
 });
 
@@ -93,13 +97,13 @@ describe('estimates', () => {
   });
 
   test('two cards are enough when no line of play needs a third', () => {
-    const { actionEvs } = evaluateExactly(createInput('T9 v 8', { unseenCodes: 'KK' }));
+    const { actionEvs } = getExactEvaluation(createInput('T9 v 8', { unseenCodes: 'KK' }));
 
     expect(actionEvs).toEqual({ stand: 1, hit: -1, double: -2 });
   });
 
   test('seven tens are enough for four hands of tens', () => {
-    const { actionEvs } = evaluateExactly(createInput('KK v 9', { unseenCodes: 'KKKKKKK' }));
+    const { actionEvs } = getExactEvaluation(createInput('KK v 9', { unseenCodes: 'KKKKKKK' }));
 
     expect(actionEvs.split).toBeCloseTo(4, 12);
   });

@@ -1,7 +1,7 @@
 import { answerFile } from '../../../dev/answer/blackjack';
 import reference from '../../fixtures/blackjack-ev.json';
 import published from '../../fixtures/published-hand-evs.json';
-import { createInput, evaluateExactly } from './support/inputs';
+import { createInput, getExactEvaluation } from './support/inputs';
 
 function matchFigure(expected: number | null) {
   return expected === null ? null : expect.closeTo(expected, 10);
@@ -27,7 +27,7 @@ test.each(reference.cases)(
 test.each(published.rows)(
   '$player v $up matches the published EVs',
   ({ decks, h17, player, up, stand, hit, double }) => {
-    const { actionEvs } = evaluateExactly(
+    const { actionEvs } = getExactEvaluation(
       createInput(`${player} v ${up}`, { rules: { decks, h17 } }),
     );
 

@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 
-import { calculateKnownEvs, convertPlainInput, evaluateExactly } from './support/inputs';
+import { sumValues } from '@/engine/math/arithmetic';
+
+import { calculateKnownEvs, convertPlainInput, getExactEvaluation } from './support/inputs';
 import { evaluateByPlainRecursion, getTotal, type PlainInput } from './support/plainRecursion';
 import { calculateSequentialSplitEv } from './support/sequentialSplit';
 
@@ -12,7 +14,7 @@ const pairArbitrary = valueArbitrary.map((value) => [value, value]);
 const nonPairArbitrary = fc
   .array(valueArbitrary, { minLength: 2, maxLength: 4 })
   .filter((values) => {
-    const hardTotal = values.reduce((sum, value) => sum + value);
+    const hardTotal = sumValues(values);
     return values[0] !== values[1] && getTotal(hardTotal, values.includes(1)) < 21;
   });
 
@@ -51,7 +53,7 @@ test('single-hand EVs and the dealer distribution equal the plain recursion', ()
     (input) => {
       const expected = evaluateByPlainRecursion(input);
 
-      const { actionEvs, dealer } = evaluateExactly(convertPlainInput(input));
+      const { actionEvs, dealer } = getExactEvaluation(convertPlainInput(input));
 
       expect([
         actionEvs.stand,
@@ -72,7 +74,7 @@ test('the last permitted split equals the plain recursion', () => {
   const property = fc.property(createInputArbitrary(largeShoeArbitrary, pairArbitrary), (input) => {
     const splitHandCount = input.playerValues[0] === 1 ? 1 : LAST_SPLIT_HAND_COUNT;
 
-    const { actionEvs } = evaluateExactly(convertPlainInput(input, splitHandCount));
+    const { actionEvs } = getExactEvaluation(convertPlainInput(input, splitHandCount));
 
     expect(actionEvs.split).toBeCloseTo(evaluateByPlainRecursion(input).split!, 11);
   });

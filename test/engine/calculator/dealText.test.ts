@@ -1,7 +1,7 @@
 import { formatDealTexts, parseDealTexts } from '@/engine/calculator/dealText';
 
 import rangeFixture from '../../fixtures/range-text.json';
-import { buildInput } from '../holdem/inputs';
+import { buildInput } from '../holdem/support/inputs';
 
 function parseFirstSeat(text: string) {
   const result = parseDealTexts([text, '', '', ''], 'std52');

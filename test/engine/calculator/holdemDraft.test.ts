@@ -20,7 +20,7 @@ import { formatCardCodes, parseSuitedCardCodes } from '@/engine/cards/card';
 import { buildDeck } from '@/engine/cards/deck';
 import { findInputProblems } from '@/engine/holdem/validation';
 
-import { buildInput } from '../holdem/inputs';
+import { buildInput } from '../holdem/support/inputs';
 
 function enterCards(codes: string, draft = EMPTY_HOLDEM_DRAFT) {
   return parseSuitedCardCodes(codes).reduce(enterCard, draft);

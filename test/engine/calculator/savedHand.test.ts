@@ -5,7 +5,7 @@ import { STANDARD_HOLDEM_PRESET } from '@/engine/presets/preset';
 import { runTaskToCompletion } from '@/engine/tasks/task';
 import { presetSchema } from '@/persistence/presetSchema';
 
-import { buildInput } from '../holdem/inputs';
+import { buildInput } from '../holdem/support/inputs';
 
 test.each(EQUITY_METHODS)('a hand saved with method %s reopens with it', (method) => {
   const input = buildInput(['AsAh', 'KsKh']);

@@ -1,9 +1,9 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseCardCodes, RANKS } from '@/engine/cards/card';
 import { buildDeck } from '@/engine/cards/deck';
 import { getDecksRemaining, getHiLoTag, getTrueCount, sumHiLoTags } from '@/engine/counting/counts';
-import { createShoeState, getShoeTrueCount } from '@/engine/session/sessionState';
+import { createTrackedShoe, getShoeTrueCount } from '@/engine/session/sessionState';
 
 test('tags 2-6 as +1, 7-9 as 0 and T-A as -1', () => {
   const tags = RANKS.map((rank) => getHiLoTag({ rank, suit: null }));
@@ -24,7 +24,7 @@ test.each([
   [1, '23457', 4],
   [1, RANKS.join('').repeat(4).replace('K', ''), 4],
 ])('%i decks after %s have a true count of %d', (decks, codes, expected) => {
-  const shoe = createShoeState({ decks, variant: 'std52' }, parseCardCodes(codes));
+  const shoe = createTrackedShoe({ decks, variant: 'std52' }, parseCardCodes(codes));
   expect(getShoeTrueCount(shoe)).toBe(expected);
 });
 

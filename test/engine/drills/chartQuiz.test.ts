@@ -22,11 +22,12 @@ import { SINGLE_DECK_PRESET, SIX_DECK_PRESET } from '@/engine/presets/preset';
 import { createSeededRandom } from '@/engine/random/random';
 import { createBlackjackServices } from '@/services/blackjackServices';
 
+import { createSteppingClock } from '../../standIns/steppingClock';
+
 const MISSED_CELL: CellKey = 'soft:18:9';
-const STOPPED_CLOCK = { getEpochMs: () => 0, getMonotonicMs: () => 0 };
 
 /** Each result is one session's attempt at `MISSED_CELL`, oldest first. */
-function getWeightsAfter(results: boolean[]) {
+function getWeightsAfterResults(results: boolean[]) {
   const summaries = results.map((isCorrect) => ({
     cellAttempts: [{ cellKey: MISSED_CELL, isCorrect, evLoss: null }],
   }));
@@ -36,7 +37,7 @@ function getWeightsAfter(results: boolean[]) {
 function measureDrawShare(results: boolean[]) {
   const random = createSeededRandom(1);
   const cells = Array.from({ length: 200 }, () =>
-    pickQuizCells('all', getWeightsAfter(results), 10, random),
+    pickQuizCells('all', getWeightsAfterResults(results), 10, random),
   ).flat();
   return cells.filter((cell) => formatCellKey(cell) === MISSED_CELL).length / cells.length;
 }
@@ -46,7 +47,7 @@ function gradeHand(playerCodes: string, upCode: string, action: Action) {
     SIX_DECK_PRESET,
     createSituation(parseCardCodes(playerCodes), parseCardCodes(upCode)[0]),
   );
-  const { blackjackEvaluator } = createBlackjackServices(STOPPED_CLOCK);
+  const { blackjackEvaluator } = createBlackjackServices(createSteppingClock(0));
   return gradeChartAnswer(input, action, blackjackEvaluator.evaluate(input));
 }
 
@@ -77,7 +78,7 @@ describe.each(DECK_VARIANTS)('from one %s deck', (variant) => {
 });
 
 test.each(CHART_SECTIONS)('the %s filter draws from that section only', (section) => {
-  const cells = pickQuizCells(section, getWeightsAfter([false]), 50, createSeededRandom(1));
+  const cells = pickQuizCells(section, getWeightsAfterResults([false]), 50, createSeededRandom(1));
   expect(new Set(cells.map((cell) => cell.section))).toEqual(new Set([section]));
 });
 
@@ -91,11 +92,11 @@ test('each right answer lowers the share of a missed cell', () => {
 });
 
 test('three right answers clear one miss', () => {
-  expect(getWeightsAfter([false, true, true, true]).size).toBe(0);
+  expect(getWeightsAfterResults([false, true, true, true]).size).toBe(0);
 });
 
 test('right answers before a miss do not lower its weight', () => {
-  expect(getWeightsAfter([true, true, false])).toEqual(getWeightsAfter([false]));
+  expect(getWeightsAfterResults([true, true, false])).toEqual(getWeightsAfterResults([false]));
 });
 
 test.each(['hard:16:10', 'hard:21:2', 'pairs:1:1'] as const)(

@@ -1,11 +1,11 @@
 import { buildDeck } from '@/engine/cards/deck';
-import { countSubsets } from '@/engine/holdem/combinatorics';
 import { createCardSet, encodeCards, listCardPairs } from '@/engine/holdem/evaluator/cardSet';
 import { getEvaluator, scoreCards } from '@/engine/holdem/evaluator/evaluator';
 import { CATEGORY_SHIFT, HAND_CATEGORIES } from '@/engine/holdem/evaluator/handScore';
+import { countSubsets } from '@/engine/math/combinatorics';
 import { createSeededRandom, shuffleItems } from '@/engine/random/random';
 
-import { getPheStrength, listSubsets } from './bruteForce';
+import { getPheStrength, listSubsets } from './support/bruteForce';
 
 const DECK = buildDeck('std52');
 

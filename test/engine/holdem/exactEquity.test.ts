@@ -7,15 +7,15 @@ import { listOfferedMethods } from '@/engine/holdem/methods';
 import { runTaskToCompletion } from '@/engine/tasks/task';
 
 import fixture from '../../fixtures/holdem-equity.json';
-import { calculateByBruteForce, smallInputArbitrary } from './bruteForce';
-import { buildFixtureInput, buildInput } from './inputs';
+import { calculateByBruteForce, smallInputArbitrary } from './support/bruteForce';
+import { buildFixtureInput, buildInput } from './support/inputs';
 
-function calculateExactly(input: EquityInput) {
+function calculateExactEquity(input: EquityInput) {
   return runTaskToCompletion(calculateEquity(input, 'exact'));
 }
 
 function listEquities(input: EquityInput) {
-  return calculateExactly(input).result.perSeat.map((seat) => seat.equity);
+  return calculateExactEquity(input).result.perSeat.map((seat) => seat.equity);
 }
 
 const exactCases = fixture.cases.filter((fixtureCase) =>
@@ -23,7 +23,7 @@ const exactCases = fixture.cases.filter((fixtureCase) =>
 );
 
 test.each(exactCases)('matches the reference within 1e-8: $name', (expected) => {
-  const { perSeat } = calculateExactly(buildFixtureInput(expected)).result;
+  const { perSeat } = calculateExactEquity(buildFixtureInput(expected)).result;
   for (const figure of ['win', 'tie', 'equity'] as const) {
     const errors = expected[figure].map((value, seatIndex) =>
       Math.abs(perSeat[seatIndex][figure] - value),
@@ -50,7 +50,7 @@ test.each([
   ['std52', 1_712_304],
   ['spanish48', 1_086_008],
 ] as const)('counts every preflop board of the %s deck', (variant, iterations) => {
-  const { result } = calculateExactly(buildInput(['AsKs', 'QhQd'], { variant }));
+  const { result } = calculateExactEquity(buildInput(['AsKs', 'QhQd'], { variant }));
   expect(result).toMatchObject({ iterations, exact: true, margin: 0 });
 });
 
@@ -58,7 +58,7 @@ test('wins, ties and categories equal a brute force with another evaluator', () 
   const property = fc.property(smallInputArbitrary, (input) => {
     const { perSeat, dealCount } = calculateByBruteForce(input);
     fc.pre(dealCount > 0);
-    const { result, categories } = calculateExactly(input);
+    const { result, categories } = calculateExactEquity(input);
 
     expect(result.iterations).toBe(dealCount);
     perSeat.forEach((expected, seatIndex) => {

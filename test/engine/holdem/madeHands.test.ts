@@ -1,7 +1,7 @@
 import { formatCardCodes } from '@/engine/cards/card';
 import { listMadeHands } from '@/engine/holdem/madeHands';
 
-import { buildInput } from './inputs';
+import { buildInput } from './support/inputs';
 
 test.each([
   ['Ah8d', 'Ks9h6c4d2s', 'High card, ace', 'AhKs9h8d6c'],

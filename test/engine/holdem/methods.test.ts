@@ -1,6 +1,6 @@
 import { getDefaultMethod, listOfferedMethods, resolveMethod } from '@/engine/holdem/methods';
 
-import { buildInput } from './inputs';
+import { buildInput } from './support/inputs';
 
 const SIX_HANDS = ['AsAh', 'KdKc', 'QsJs', 'Th9h', '5d5c', '8c3d'];
 

@@ -1,11 +1,11 @@
 import { formatCardCode, formatCardCodes } from '@/engine/cards/card';
 import { calculateEquity } from '@/engine/holdem/calculateEquity';
-import { sumValues } from '@/engine/holdem/combinatorics';
 import { calculateNextCards } from '@/engine/holdem/nextCards';
+import { sumValues } from '@/engine/math/arithmetic';
 import { runTaskToCompletion } from '@/engine/tasks/task';
 
-import { calculateByBruteForce } from './bruteForce';
-import { buildInput } from './inputs';
+import { calculateByBruteForce } from './support/bruteForce';
+import { buildInput } from './support/inputs';
 
 function runNextCards(...inputArguments: Parameters<typeof buildInput>) {
   return runTaskToCompletion(calculateNextCards(buildInput(...inputArguments)));

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { sumValues } from '@/engine/holdem/combinatorics';
 import type { SeatEquity } from '@/engine/holdem/equity';
 import { roundMarginPercent, roundSeatEquities } from '@/engine/holdem/rounding';
+import { sumValues } from '@/engine/math/arithmetic';
 
 const perSeatArbitrary = fc
   .array(fc.tuple(fc.nat(5000), fc.nat(5000)), { minLength: 2, maxLength: 6 })

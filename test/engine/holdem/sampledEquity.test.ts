@@ -9,8 +9,8 @@ import { findInputProblems } from '@/engine/holdem/validation';
 import { runTaskToCompletion } from '@/engine/tasks/task';
 
 import fixture from '../../fixtures/holdem-equity.json';
-import { smallInputArbitrary } from './bruteForce';
-import { buildFixtureInput, buildInput } from './inputs';
+import { smallInputArbitrary } from './support/bruteForce';
+import { buildFixtureInput, buildInput } from './support/inputs';
 
 function runMethod(input: EquityInput, method: EquityMethod = 'sample20k') {
   return runTaskToCompletion(calculateEquity(input, method));

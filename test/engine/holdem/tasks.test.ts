@@ -2,7 +2,7 @@ import { calculateEquity } from '@/engine/holdem/calculateEquity';
 import { calculateNextCards } from '@/engine/holdem/nextCards';
 import { runTaskToCompletion, type Task } from '@/engine/tasks/task';
 
-import { buildInput } from './inputs';
+import { buildInput } from './support/inputs';
 
 const FLOP = { board: 'Ks7d2c' };
 const TASK_FACTORIES: [string, () => Task<unknown>][] = [

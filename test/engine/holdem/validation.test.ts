@@ -7,8 +7,8 @@ import { findInputProblems } from '@/engine/holdem/validation';
 import { runTaskToCompletion } from '@/engine/tasks/task';
 
 import fixture from '../../fixtures/holdem-equity.json';
-import { calculateByBruteForce, smallInputArbitrary } from './bruteForce';
-import { buildFixtureInput, buildInput } from './inputs';
+import { calculateByBruteForce, smallInputArbitrary } from './support/bruteForce';
+import { buildFixtureInput, buildInput } from './support/inputs';
 
 function keepUnseenCards(input: EquityInput, unseenCount: number): EquityInput {
   return { ...input, dead: listUnseenCards(input).slice(unseenCount) };

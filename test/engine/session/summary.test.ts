@@ -3,6 +3,7 @@ import { parseCardCodes } from '@/engine/cards/card';
 import { SINGLE_DECK_PRESET } from '@/engine/presets/preset';
 import { createDecisionStep } from '@/engine/session/hand';
 import { extendSession } from '@/engine/session/sessionState';
+import { createInsuranceStep } from '@/engine/session/step';
 import { summarizeSession } from '@/engine/session/summary';
 
 import {
@@ -59,8 +60,6 @@ test.each([
 ])('after "%s", insurance taken=%s is graded %s', (earlierCodes, isTaken, verdict, evLoss) => {
   const pending = logHand(logCards(createEmptySession(SINGLE_DECK_PRESET), earlierCodes), '97A');
   const situation = createSituation(parseCardCodes('97'), { rank: 'A', suit: null });
-  const { state } = extendSession(pending, [
-    { kind: 'insurance', situation, isTaken, isHinted: false, isDeleted: false },
-  ]);
+  const { state } = extendSession(pending, [createInsuranceStep(situation, isTaken)]);
   expect(state.hands).toMatchObject([{ verdict, evLoss: expect.closeTo(evLoss, 8) }]);
 });

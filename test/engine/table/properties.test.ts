@@ -1,4 +1,4 @@
-import { assert, boolean, constantFrom, integer, property, record } from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getHandTotal, isPair } from '@/engine/blackjack/hand';
 import { SURRENDER_RULES } from '@/engine/blackjack/rules';
@@ -50,25 +50,25 @@ function playTwoShoes(initialGame: TableGame, prefersCards: boolean) {
 }
 
 function buildSessionArbitrary(
-  decks = integer(PRESET_LIMITS.decks),
-  penetration = integer(PRESET_LIMITS.penetration),
+  decks = fc.integer(PRESET_LIMITS.decks),
+  penetration = fc.integer(PRESET_LIMITS.penetration),
 ) {
-  return record({
-    config: record({
-      seed: integer({ min: 0, max: 2 ** 32 - 1 }),
-      spotCount: integer({ min: 1, max: 3 }),
-      helpLevel: constantFrom(...HELP_LEVELS),
+  return fc.record({
+    config: fc.record({
+      seed: fc.integer({ min: 0, max: 2 ** 32 - 1 }),
+      spotCount: fc.integer({ min: 1, max: 3 }),
+      helpLevel: fc.constantFrom(...HELP_LEVELS),
     }),
-    rules: record({
+    rules: fc.record({
       decks,
       penetration,
-      h17: boolean(),
-      das: boolean(),
-      surrender: constantFrom(...SURRENDER_RULES),
-      variant: constantFrom(...DECK_VARIANTS),
-      bjPayout: constantFrom(...BLACKJACK_PAYOUTS),
+      h17: fc.boolean(),
+      das: fc.boolean(),
+      surrender: fc.constantFrom(...SURRENDER_RULES),
+      variant: fc.constantFrom(...DECK_VARIANTS),
+      bjPayout: fc.constantFrom(...BLACKJACK_PAYOUTS),
     }),
-    prefersCards: boolean(),
+    prefersCards: fc.boolean(),
   });
 }
 
@@ -76,10 +76,10 @@ function buildSessionArbitrary(
 function checkSessions(checkSnapshots: (snapshots: Snapshot[]) => void) {
   for (const arbitrary of [
     buildSessionArbitrary(),
-    buildSessionArbitrary(constantFrom(1), constantFrom(95)),
+    buildSessionArbitrary(fc.constantFrom(1), fc.constantFrom(95)),
   ]) {
-    assert(
-      property(arbitrary, ({ config, rules, prefersCards }) =>
+    fc.assert(
+      fc.property(arbitrary, ({ config, rules, prefersCards }) =>
         checkSnapshots(playTwoShoes(createGame(config, rules), prefersCards)),
       ),
       { seed: 21, numRuns: 40 },

@@ -1,4 +1,4 @@
-import { ACE_VALUE, TEN_VALUE, type ValueCounts } from '../values';
+import { ACE_VALUE, canDealerHaveBlackjack, TEN_VALUE, type ValueCounts } from '../values';
 import { STEPS_PER_BATCH, type WorkBudget } from './batching';
 import { H17_FORMULAS, S17_FORMULAS, type DealerFormula } from './dealerFormulas.generated';
 
@@ -59,7 +59,7 @@ export function createShoeState(counts: ValueCounts, upValue: number, h17: boole
   const context: SolverContext = {
     upValue,
     h17,
-    blackjackValue: upValue === ACE_VALUE || upValue === TEN_VALUE ? 11 - upValue : 0,
+    blackjackValue: canDealerHaveBlackjack(upValue) ? 11 - upValue : 0,
     calculateDealerChances: (h17 ? H17_FORMULAS : S17_FORMULAS)[upValue - 1],
     states: new Map(),
     remainingSteps: STEPS_PER_BATCH,

@@ -1,8 +1,7 @@
-import type { Task } from '@/engine/tasks/task';
+import { countSubsets } from '@/engine/math/combinatorics';
+import { scaleProgress, type Task } from '@/engine/tasks/task';
 
-import { countSubsets } from '../combinatorics';
 import { EMPTY_CARD_SET, hasOverlap, type CardSet } from '../evaluator/cardSet';
-import { scaleProgress } from '../progress';
 import { FULL_BOARD_SIZE, listRunouts, type Scenario } from '../scenario';
 import { addTally, createTally, setHoleCards, type Tally } from '../tally';
 import { sweepHeadsUp } from './headsUpSweep';
@@ -40,7 +39,7 @@ function estimateCost(scenario: Scenario): number {
 }
 
 /** `passCount` is the number of times that the caller will enumerate each deal. */
-export function isEnumerationAffordable(scenario: Scenario, passCount: number = 1): boolean {
+export function isEnumerationFeasible(scenario: Scenario, passCount: number = 1): boolean {
   if (shouldSweep(scenario)) return true;
   return passCount * estimateCost(scenario) * scenario.combosBySeat.length <= MAX_EVALUATION_COUNT;
 }

@@ -1,4 +1,5 @@
-import { countSubsets } from '../combinatorics';
+import { countSubsets } from '@/engine/math/combinatorics';
+
 import { countCardsByRank, getHighKey, getLowKey } from '../evaluator/cardSet';
 
 export interface RankMultiset {

@@ -47,7 +47,7 @@ export function createScoringRules(): ScoringRules {
   const flushScores = new Uint16Array(RANK_MASK_COUNT);
   const nextOrdinals = new Uint16Array(RANK_COUNT + 1);
 
-  function keepHighest(ranks: number, count: number): number {
+  function keepHighestRanks(ranks: number, count: number): number {
     let kept = ranks;
     for (let excess = bitCounts[ranks] - count; excess > 0; excess--) kept &= kept - 1;
     return kept;
@@ -60,33 +60,37 @@ export function createScoringRules(): ScoringRules {
     if (bitCount >= 5 && bitCount <= 7) {
       const height = getStraightHeight(ranks);
       flushScores[ranks] =
-        height > 0 ? STRAIGHT_FLUSH + height : FLUSH + ordinals[keepHighest(ranks, 5)];
+        height > 0 ? STRAIGHT_FLUSH + height : FLUSH + ordinals[keepHighestRanks(ranks, 5)];
     }
   }
 
   function scoreRanks(ranks: number, pairs: number, trips: number, quads: number): number {
     if (quads !== 0) {
-      return QUADS + ordinals[quads] * RANK_COUNT + ordinals[keepHighest(ranks - quads, 1)];
+      return QUADS + ordinals[quads] * RANK_COUNT + ordinals[keepHighestRanks(ranks - quads, 1)];
     }
     if (trips !== 0 && bitCounts[pairs] > 1) {
-      const topTrips = keepHighest(trips, 1);
-      const topPair = keepHighest(pairs - topTrips, 1);
+      const topTrips = keepHighestRanks(trips, 1);
+      const topPair = keepHighestRanks(pairs - topTrips, 1);
       return FULL_HOUSE + ordinals[topTrips] * RANK_COUNT + ordinals[topPair];
     }
     const height = getStraightHeight(ranks);
     if (height > 0) return STRAIGHT + height;
     if (trips !== 0) {
-      return TRIPS + ordinals[trips] * RANK_PAIR_COUNT + ordinals[keepHighest(ranks - trips, 2)];
+      return (
+        TRIPS + ordinals[trips] * RANK_PAIR_COUNT + ordinals[keepHighestRanks(ranks - trips, 2)]
+      );
     }
     if (bitCounts[pairs] > 1) {
-      const topPairs = keepHighest(pairs, 2);
-      const kicker = keepHighest(ranks - topPairs, 1);
+      const topPairs = keepHighestRanks(pairs, 2);
+      const kicker = keepHighestRanks(ranks - topPairs, 1);
       return TWO_PAIR + ordinals[topPairs] * RANK_COUNT + ordinals[kicker];
     }
     if (pairs !== 0) {
-      return PAIR + ordinals[pairs] * RANK_TRIPLE_COUNT + ordinals[keepHighest(ranks - pairs, 3)];
+      return (
+        PAIR + ordinals[pairs] * RANK_TRIPLE_COUNT + ordinals[keepHighestRanks(ranks - pairs, 3)]
+      );
     }
-    return ordinals[keepHighest(ranks, 5)];
+    return ordinals[keepHighestRanks(ranks, 5)];
   }
 
   return { flushScores, scoreRanks };

@@ -18,7 +18,7 @@ export interface GridPosition {
 
 export const ACE_RANK = RANKS.indexOf('A');
 
-const RANK_LETTERS = RANKS.join('');
+export const RANK_LETTERS = RANKS.join('');
 const SHAPE_SUFFIXES: Record<HandShape, string> = { pair: '', suited: 's', offsuit: 'o' };
 const SHAPE_COMBO_COUNTS: Record<HandShape, number> = { pair: 6, suited: 4, offsuit: 12 };
 

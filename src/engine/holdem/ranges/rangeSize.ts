@@ -1,7 +1,7 @@
 import { RANKS } from '@/engine/cards/card';
 import { isRankInDeck, type DeckVariant } from '@/engine/cards/deck';
+import { sumValues } from '@/engine/math/arithmetic';
 
-import { sumValues } from '../combinatorics';
 import { countHandCombos, normalizeRange, parseHandCode } from './handCodes';
 import { HAND_RANKING } from './handRanking.generated';
 

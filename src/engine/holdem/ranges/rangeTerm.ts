@@ -1,7 +1,6 @@
-import { RANKS } from '@/engine/cards/card';
 import type { DeckVariant } from '@/engine/cards/deck';
 
-import { ACE_RANK, formatHandCode, HAND_CODES, type HandShape } from './handCodes';
+import { ACE_RANK, formatHandCode, HAND_CODES, RANK_LETTERS, type HandShape } from './handCodes';
 import { getTopRange } from './rangeSize';
 
 export type TermError =
@@ -32,7 +31,7 @@ const FULL_WEIGHT_PATTERN =
   /^\[100(?:\.0+)?\]|\[\/100(?:\.0+)?\]$|:1(?:\.0+)?$|[:@]100(?:\.0+)?%?$/g;
 const WEIGHT_PATTERN = /[:@][\d.]|\[\/?[\d.]+%?\]|%\(|[ (][\d.]+%/;
 const SPECIFIC_COMBO_PATTERN = /^(?:(?:[2-9TJQKA][SHDC♠-♧]){2}|[2-9TJQKA]{2}(?:SS|HH|DD|CC))/;
-const RANK_LETTERS = RANKS.join('');
+
 const SHAPES_BY_SUFFIX: Record<string, readonly HandShape[]> = {
   '': ['suited', 'offsuit'],
   S: ['suited'],

@@ -34,22 +34,19 @@ export interface DealGraph {
   readonly edgeCount: number;
 }
 
-type Choice = Pick<DealEdge, 'combos' | 'slotCount' | 'target'>;
+type EdgeDraft = Pick<DealEdge, 'combos' | 'slotCount' | 'target'>;
 
 export const FINAL_NODE: DealNode = { weight: 1, buckets: [], bucketShift: 0 };
 
-function createNode(choices: readonly Choice[]): DealNode {
-  const weight = choices.reduce(
-    (total, choice) => total + choice.slotCount * choice.target.weight,
-    0,
-  );
+function createNode(drafts: readonly EdgeDraft[]): DealNode {
+  const weight = drafts.reduce((total, draft) => total + draft.slotCount * draft.target.weight, 0);
   // Two to four buckets per edge, so that most draws find their edge without a step.
-  const bucketShift = Math.clz32(choices.length) - 1;
+  const bucketShift = Math.clz32(drafts.length) - 1;
   const statesPerBucket = 2 ** bucketShift;
   const buckets: DealEdge[] = [];
   let previousEdge: DealEdge | undefined;
   let cumulativeWeight = 0;
-  for (const { combos, slotCount, target } of choices) {
+  for (const { combos, slotCount, target } of drafts) {
     const start = previousEdge?.end ?? 0;
     cumulativeWeight += slotCount * target.weight;
     const end = Math.round((cumulativeWeight / weight) * STATE_COUNT);
@@ -98,16 +95,16 @@ export function* buildDealGraph(
 
   function* buildNode(seatIndex: number, key: number, supplies: readonly number[]): Task<DealNode> {
     const isLastSeat = seatIndex === groupsBySeat.length - 1;
-    const choices: Choice[] = [];
+    const drafts: EdgeDraft[] = [];
     for (const group of groupsBySeat[seatIndex]) {
       const slotCount = getFreeComboBound(group, supplies);
       if (slotCount === 0) continue;
       const targetKey = key + rankKeys[group.lowRank] + rankKeys[group.highRank];
       let target = isLastSeat ? FINAL_NODE : nodesBySeat[seatIndex + 1].get(targetKey);
       target ??= yield* buildNode(seatIndex + 1, targetKey, takeCards(supplies, group));
-      if (target.weight > 0) choices.push({ combos: group.combos, slotCount, target });
+      if (target.weight > 0) drafts.push({ combos: group.combos, slotCount, target });
     }
-    const node = createNode(choices);
+    const node = createNode(drafts);
     nodesBySeat[seatIndex].set(key, node);
     edgeCount += groupsBySeat[seatIndex].length;
     if (edgeCount >= batchEnd) {

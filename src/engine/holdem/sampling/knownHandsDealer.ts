@@ -1,6 +1,6 @@
+import { countSubsets } from '@/engine/math/combinatorics';
 import { pickSeed, type RandomSource } from '@/engine/random/random';
 
-import { countSubsets } from '../combinatorics';
 import {
   countCardsByRank,
   EMPTY_CARD_SET,

@@ -1,7 +1,7 @@
+import { countSubsets } from '@/engine/math/combinatorics';
 import { pickSeed, type RandomSource } from '@/engine/random/random';
 import type { Task } from '@/engine/tasks/task';
 
-import { countSubsets } from '../combinatorics';
 import { countCardsByRank, EMPTY_CARD_SET, hasOverlap } from '../evaluator/cardSet';
 import { FULL_BOARD_SIZE, HOLE_CARD_COUNT, listRunouts, type Scenario } from '../scenario';
 import { setHoleCards, type Tally } from '../tally';

@@ -1,7 +1,7 @@
+import { sumValues } from '@/engine/math/arithmetic';
 import type { RandomSource } from '@/engine/random/random';
 import type { Task } from '@/engine/tasks/task';
 
-import { sumValues } from '../combinatorics';
 import type { Scenario } from '../scenario';
 import { getSeatEquities, type Tally } from '../tally';
 import { createKnownHandsDealer } from './knownHandsDealer';

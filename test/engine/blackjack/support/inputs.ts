@@ -53,7 +53,7 @@ export function evaluateInput(input: BlackjackInput) {
   return runTaskToCompletion(evaluateHand(input, { chartAction: 'stand', bustChance: 0 }));
 }
 
-export function evaluateExactly(input: BlackjackInput) {
+export function getExactEvaluation(input: BlackjackInput) {
   const evaluation = evaluateInput(input);
   if (evaluation.kind !== 'exact') {
     throw new Error(`evaluation must be exact, received reason "${evaluation.reason}"`);

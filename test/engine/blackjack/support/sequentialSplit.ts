@@ -1,15 +1,13 @@
 // Deals a split card by card, as at a table: the hole card first, then each hand in turn. It is
 // the oracle for resplits, and is feasible for small shoes only.
 
+import { sumValues } from '@/engine/math/arithmetic';
+
 import { createPlainSolver, getTotal, type PlainInput } from './plainRecursion';
 
 const TIE_TOLERANCE = 1e-12;
 
 type FinishedHand = readonly [total: number, stake: number];
-
-function sumValues(values: readonly number[]) {
-  return values.reduce((sum, value) => sum + value, 0);
-}
 
 function removeValues(counts: readonly number[], values: readonly number[]) {
   return counts.map((count, index) => count - values.filter((value) => value === index + 1).length);

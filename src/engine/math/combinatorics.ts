@@ -7,7 +7,3 @@ export function countSubsets(itemCount: number, size: number): number {
   }
   return count;
 }
-
-export function sumValues(values: readonly number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}

@@ -34,7 +34,7 @@ export interface BlackjackAnswer {
 }
 
 /** `remaining` counts the aces, then 2 to 9, then all ten-value cards. */
-export function parseRemainingCounts(remaining: readonly number[]): RankCounts {
+function parseRemainingCounts(remaining: readonly number[]): RankCounts {
   const entries = [...'A23456789K'].map((rank, index) => [rank, remaining[index]]);
   return { T: 0, J: 0, Q: 0, ...Object.fromEntries(entries) };
 }
@@ -44,7 +44,7 @@ async function calculateKnownEvs(
   input: BlackjackInput,
 ): Promise<ActionEvs> {
   if (getLegalActions(input.situation, input.rules).length === 0) return {};
-  const evaluation = await evaluator.evaluateInBackground(input, { timeLimitMs: Infinity });
+  const evaluation = await evaluator.evaluateHandInBackground(input, { timeLimitMs: Infinity });
   return (evaluation.kind === 'exact' ? evaluation : evaluation.partial)?.actionEvs ?? {};
 }
 

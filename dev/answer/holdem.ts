@@ -40,7 +40,7 @@ async function answerCase(content: unknown): Promise<unknown> {
   if (problem) return { error: problem.message };
 
   const method = listOfferedMethods(input).at(-1);
-  const { result } = await createEquityEvaluator(systemClock).evaluate(input, { method });
+  const { result } = await createEquityEvaluator(systemClock).evaluateEquity(input, { method });
   return {
     win: result.perSeat.map((seat) => seat.win),
     tie: result.perSeat.map((seat) => seat.tie),

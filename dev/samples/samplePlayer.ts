@@ -35,7 +35,7 @@ export function pickSamplePlay(
   skill: number,
   random: RandomSource,
 ): SamplePlay {
-  const evaluation = blackjackEvaluator.evaluate(input);
+  const evaluation = blackjackEvaluator.evaluateHand(input);
   const { chartAction } = evaluation;
   if (evaluation.kind === 'estimated') return { action: chartAction, evaluation };
   const ranking = rankActionEvs(evaluation.actionEvs);

@@ -16,7 +16,7 @@ export function useBlackjackEvaluation(
   return useCalculation(
     input && JSON.stringify(input),
     async ({ signal }) =>
-      input && blackjackEvaluator.evaluateInBackground(input, { signal, timeLimitMs }),
+      input && blackjackEvaluator.evaluateHandInBackground(input, { signal, timeLimitMs }),
   ).result;
 }
 

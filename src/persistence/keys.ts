@@ -1,4 +1,4 @@
-export const DOCUMENT_KEYS = ['presets', 'settings', 'activeSessionId', 'ranges'] as const;
+const DOCUMENT_KEYS = ['presets', 'settings', 'activeSessionId', 'ranges'] as const;
 export type DocumentKey = (typeof DOCUMENT_KEYS)[number];
 
 export const SESSION_KEY_PREFIX = 'sessions/';

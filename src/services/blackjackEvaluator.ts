@@ -21,7 +21,7 @@ import { runTaskInSlices } from './taskRunner';
 const TIME_LIMIT_MS = 500;
 const MAX_CACHED_INPUTS = 16;
 
-export interface BackgroundEvaluationOptions {
+interface BackgroundEvaluationOptions {
   readonly signal?: AbortSignal;
   /** Defaults to 500 ms of calculation. `Infinity` never times out. */
   readonly timeLimitMs?: number;
@@ -29,9 +29,9 @@ export interface BackgroundEvaluationOptions {
 
 export interface BlackjackEvaluator {
   /** Synchronous, so that a decision is graded and stored within the press that chose it. */
-  evaluate(input: BlackjackInput): BlackjackEvaluation;
-  /** Calculates in time slices. A later `evaluate` of an equal input reuses the work done. */
-  evaluateInBackground(
+  evaluateHand(input: BlackjackInput): BlackjackEvaluation;
+  /** Calculates in time slices. A later `evaluateHand` of an equal input reuses the work done. */
+  evaluateHandInBackground(
     input: BlackjackInput,
     options?: BackgroundEvaluationOptions,
   ): Promise<BlackjackEvaluation>;
@@ -98,10 +98,10 @@ export function createBlackjackEvaluator(
     MAX_CACHED_INPUTS,
   );
   return {
-    evaluate(input) {
+    evaluateHand(input) {
       return runTaskToCompletion(evaluateWithinLimit(getCalculation(input), clock, TIME_LIMIT_MS));
     },
-    async evaluateInBackground(input, { signal, timeLimitMs = TIME_LIMIT_MS } = {}) {
+    async evaluateHandInBackground(input, { signal, timeLimitMs = TIME_LIMIT_MS } = {}) {
       const task = evaluateWithinLimit(getCalculation(input), clock, timeLimitMs);
       return runTaskInSlices(task, clock, { signal });
     },

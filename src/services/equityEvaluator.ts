@@ -13,14 +13,14 @@ export interface EquityOptions extends TaskOptions {
 
 /** Both calls work in time slices, and reject if the input has a problem or `signal` aborts. */
 export interface EquityEvaluator {
-  evaluate(input: EquityInput, options?: EquityOptions): Promise<EquityReport>;
+  evaluateEquity(input: EquityInput, options?: EquityOptions): Promise<EquityReport>;
   /** For a flop or a turn. */
   evaluateNextCards(input: EquityInput, options?: TaskOptions): Promise<NextCardReport>;
 }
 
 export function createEquityEvaluator(clock: Clock): EquityEvaluator {
   return {
-    evaluate(input, options) {
+    evaluateEquity(input, options) {
       const method = resolveMethod(input, options?.method);
       return runTaskInSlices(calculateEquity(input, method), clock, options);
     },

@@ -6,7 +6,7 @@ import type { TabLockHandle } from '@/services/tabLock/tabLock';
 
 import { openStores, type Stores } from './stores';
 
-export type LifecyclePhase =
+type LifecyclePhase =
   | { readonly name: 'starting' | 'waitingForTab' | 'resetting' }
   /** `generation` differs for each set of stores. */
   | { readonly name: 'ready'; readonly stores: Stores; readonly generation: number }

@@ -8,7 +8,7 @@ export interface DialogChoice {
   onPress(): void;
 }
 
-export interface Dialog {
+interface Dialog {
   readonly title: string;
   readonly message: string;
   /** A button that only closes the dialog is added after these. */

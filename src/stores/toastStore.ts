@@ -4,7 +4,7 @@ import { formatQuantity } from '@/engine/text/numbers';
 
 const MAX_VISIBLE_TOAST_COUNT = 2;
 
-export interface ToastOptions {
+interface ToastOptions {
   readonly tone?: 'info' | 'error';
   /** A toast replaces a visible one with the same key. Defaults to the message. */
   readonly key?: string;

@@ -35,10 +35,12 @@ async function enterAcesAndKings(equityEvaluator: EquityEvaluator) {
 async function startEndlessRun() {
   const evaluator = createFixedEquityEvaluator(FIXED_REPORT);
   await enterAcesAndKings(evaluator);
-  const evaluate = jest.spyOn(evaluator, 'evaluate').mockReturnValue(new Promise(() => undefined));
+  const evaluateEquity = jest
+    .spyOn(evaluator, 'evaluateEquity')
+    .mockReturnValue(new Promise(() => undefined));
   fireEvent.press(screen.getByRole('radio', { name: '100,000' }));
   await advanceTime(500);
-  return evaluate.mock.calls[0][1]!.signal!;
+  return evaluateEquity.mock.calls[0][1]!.signal!;
 }
 
 /** A touch at the centre of a cell, on a grid that starts 200 points down the page. */

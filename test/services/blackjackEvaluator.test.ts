@@ -18,16 +18,16 @@ function createEvaluator(batchMs: number) {
 describe('time limit', () => {
   const TIMED_OUT = { kind: 'estimated', reason: 'timeout', chartAction: 'split', bustChance: 0 };
 
-  test('evaluate gives chart-only advice after 500 ms', () => {
-    expect(createEvaluator(100).evaluate(SLOW_INPUT)).toEqual(TIMED_OUT);
+  test('evaluateHand gives chart-only advice after 500 ms', () => {
+    expect(createEvaluator(100).evaluateHand(SLOW_INPUT)).toEqual(TIMED_OUT);
   });
 
-  test('evaluateInBackground gives chart-only advice after 500 ms', async () => {
-    expect(await createEvaluator(100).evaluateInBackground(SLOW_INPUT)).toEqual(TIMED_OUT);
+  test('evaluateHandInBackground gives chart-only advice after 500 ms', async () => {
+    expect(await createEvaluator(100).evaluateHandInBackground(SLOW_INPUT)).toEqual(TIMED_OUT);
   });
 
   test('a calculation within the limit is exact', () => {
-    expect(createEvaluator(5).evaluate(SLOW_INPUT)).toMatchObject({
+    expect(createEvaluator(5).evaluateHand(SLOW_INPUT)).toMatchObject({
       kind: 'exact',
       chartAction: 'split',
     });
@@ -35,9 +35,9 @@ describe('time limit', () => {
 
   test('an input that timed out can be finished without a limit', async () => {
     const evaluator = createEvaluator(100);
-    evaluator.evaluate(SLOW_INPUT);
+    evaluator.evaluateHand(SLOW_INPUT);
 
-    const actual = await evaluator.evaluateInBackground(SLOW_INPUT, { timeLimitMs: Infinity });
+    const actual = await evaluator.evaluateHandInBackground(SLOW_INPUT, { timeLimitMs: Infinity });
 
     expect(actual).toHaveProperty('actionEvs', getExactEvaluation(SLOW_INPUT).actionEvs);
   });
@@ -45,7 +45,7 @@ describe('time limit', () => {
   test('time between slices does not count', async () => {
     const clock = createSteppingClock(5);
     const evaluation =
-      createBlackjackServices(clock).blackjackEvaluator.evaluateInBackground(SLOW_INPUT);
+      createBlackjackServices(clock).blackjackEvaluator.evaluateHandInBackground(SLOW_INPUT);
 
     await yieldToUi();
     clock.advanceTime(60_000);
@@ -55,19 +55,19 @@ describe('time limit', () => {
 });
 
 describe('reuse', () => {
-  test('evaluate returns the result of a finished background run', async () => {
+  test('evaluateHand returns the result of a finished background run', async () => {
     const evaluator = createEvaluator(0);
-    const expected = await evaluator.evaluateInBackground(SLOW_INPUT);
+    const expected = await evaluator.evaluateHandInBackground(SLOW_INPUT);
 
-    expect(evaluator.evaluate(createInput('22 v 7'))).toBe(expected);
+    expect(evaluator.evaluateHand(createInput('22 v 7'))).toBe(expected);
   });
 
-  test('evaluate finishes a background run that is under way', async () => {
+  test('evaluateHand finishes a background run that is under way', async () => {
     const evaluator = createEvaluator(5);
-    const backgroundEvaluation = evaluator.evaluateInBackground(SLOW_INPUT);
+    const backgroundEvaluation = evaluator.evaluateHandInBackground(SLOW_INPUT);
     await yieldToUi();
 
-    const evaluation = evaluator.evaluate(SLOW_INPUT);
+    const evaluation = evaluator.evaluateHand(SLOW_INPUT);
 
     expect(await backgroundEvaluation).toBe(evaluation);
   });
@@ -76,7 +76,9 @@ describe('reuse', () => {
     const evaluator = createEvaluator(5);
     const inputs = [SLOW_INPUT, createInput('22 v 7', { seenCodes: '5555' })];
 
-    const actual = await Promise.all(inputs.map((input) => evaluator.evaluateInBackground(input)));
+    const actual = await Promise.all(
+      inputs.map((input) => evaluator.evaluateHandInBackground(input)),
+    );
 
     expect(actual).toMatchObject(
       inputs.map((input) => ({ actionEvs: getExactEvaluation(input).actionEvs })),
@@ -92,29 +94,29 @@ describe('reuse', () => {
     const evaluator = createEvaluator(0);
     const options = { rules: { surrender: 'early' } } as const;
 
-    const first = evaluator.evaluate(createInput('88 v A', options));
+    const first = evaluator.evaluateHand(createInput('88 v A', options));
 
-    expect(evaluator.evaluate(createInput('88 v A', { ...options, ...changes }))).not.toEqual(
+    expect(evaluator.evaluateHand(createInput('88 v A', { ...options, ...changes }))).not.toEqual(
       first,
     );
   });
 
   test('old results are evicted', () => {
     const evaluator = createEvaluator(0);
-    const first = evaluator.evaluate(createInput('T9 v T'));
+    const first = evaluator.evaluateHand(createInput('T9 v T'));
 
     for (let seenCount = 1; seenCount <= 20; seenCount++) {
-      evaluator.evaluate(createInput('T9 v T', { seenCodes: '2'.repeat(seenCount) }));
+      evaluator.evaluateHand(createInput('T9 v T', { seenCodes: '2'.repeat(seenCount) }));
     }
 
-    expect(evaluator.evaluate(createInput('T9 v T'))).not.toBe(first);
+    expect(evaluator.evaluateHand(createInput('T9 v T'))).not.toBe(first);
   });
 });
 
 describe('refusals', () => {
   test('an aborted background run rejects', async () => {
     const controller = new AbortController();
-    const evaluation = createEvaluator(5).evaluateInBackground(SLOW_INPUT, {
+    const evaluation = createEvaluator(5).evaluateHandInBackground(SLOW_INPUT, {
       signal: controller.signal,
     });
 
@@ -124,12 +126,14 @@ describe('refusals', () => {
   });
 
   test('a hand that takes no decision is refused', () => {
-    expect(() => createEvaluator(0).evaluate(createInput('AK v 6'))).toThrow('playerCards "AK"');
+    expect(() => createEvaluator(0).evaluateHand(createInput('AK v 6'))).toThrow(
+      'playerCards "AK"',
+    );
   });
 
   test('a negative count is refused', () => {
     const input = createInput('AA v A', { rules: { decks: 1 }, seenCodes: 'AA' });
 
-    expect(() => createEvaluator(0).evaluate(input)).toThrow('counts.A');
+    expect(() => createEvaluator(0).evaluateHand(input)).toThrow('counts.A');
   });
 });

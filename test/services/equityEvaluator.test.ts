@@ -10,17 +10,17 @@ function createEvaluator() {
 }
 
 test('uses the default method when none is given', async () => {
-  const { result } = await createEvaluator().evaluate(PREFLOP);
+  const { result } = await createEvaluator().evaluateEquity(PREFLOP);
   expect(result).toMatchObject({ iterations: 20_000, exact: false });
 });
 
 test('uses the requested method', async () => {
-  const { result } = await createEvaluator().evaluate(PREFLOP, { method: 'exact' });
+  const { result } = await createEvaluator().evaluateEquity(PREFLOP, { method: 'exact' });
   expect(result.perSeat[0].equity).toBeCloseTo(0.82637, 5);
 });
 
 test('samples when exact is requested but not offered', async () => {
-  const { result } = await createEvaluator().evaluate(buildInput(['30%', '30%']), {
+  const { result } = await createEvaluator().evaluateEquity(buildInput(['30%', '30%']), {
     method: 'exact',
   });
   expect(result.exact).toBe(false);
@@ -28,20 +28,23 @@ test('samples when exact is requested but not offered', async () => {
 
 test('reports progress between slices', async () => {
   const onProgress = jest.fn();
-  await createEvaluator().evaluate(PREFLOP, { onProgress });
+  await createEvaluator().evaluateEquity(PREFLOP, { onProgress });
   expect(onProgress.mock.calls.length).toBeGreaterThan(2);
 });
 
 test('stops at the first slice after an abort', async () => {
   const controller = new AbortController();
   const onProgress = jest.fn(() => controller.abort());
-  const evaluation = createEvaluator().evaluate(PREFLOP, { signal: controller.signal, onProgress });
+  const evaluation = createEvaluator().evaluateEquity(PREFLOP, {
+    signal: controller.signal,
+    onProgress,
+  });
   await expect(evaluation).rejects.toThrow('aborted');
   expect(onProgress).toHaveBeenCalledTimes(1);
 });
 
 test('rejects an input with a duplicate card', async () => {
-  await expect(createEvaluator().evaluate(buildInput(['AsAh', 'AsKh']))).rejects.toThrow(
+  await expect(createEvaluator().evaluateEquity(buildInput(['AsAh', 'AsKh']))).rejects.toThrow(
     'duplicateCard',
   );
 });

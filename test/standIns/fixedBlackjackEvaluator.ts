@@ -2,5 +2,5 @@ import type { BlackjackEvaluation } from '@/engine/blackjack/evaluation';
 import type { BlackjackEvaluator } from '@/services/blackjackEvaluator';
 
 export function createFixedBlackjackEvaluator(result: BlackjackEvaluation): BlackjackEvaluator {
-  return { evaluate: () => result, evaluateInBackground: async () => result };
+  return { evaluateHand: () => result, evaluateHandInBackground: async () => result };
 }

@@ -10,5 +10,5 @@ export function createFixedEquityEvaluator(report: EquityReport): EquityEvaluato
     exact: true,
     margin: 0,
   };
-  return { evaluate: async () => report, evaluateNextCards: async () => nextCardReport };
+  return { evaluateEquity: async () => report, evaluateNextCards: async () => nextCardReport };
 }

@@ -1,5 +1,5 @@
 import type { Action } from '@/engine/blackjack/actions';
-import type { DrillKind } from '@/engine/drills/drillResult';
+import { type DrillKind, type DrillTotals } from '@/engine/drills/drillResult';
 import { createDrillSession, gradeText, type DrillOutcome } from '@/engine/drills/drillSession';
 import { SIX_DECK_PRESET } from '@/engine/presets/preset';
 import { createSeededRandom } from '@/engine/random/random';
@@ -67,4 +67,19 @@ export function summarizeHistory(sessions: Partial<Session>[]) {
 
 export function listStorageEntries(sessions: Session[]): [string, string][] {
   return sessions.map((session) => [getSessionKey(session.id), serializeSession(session)]);
+}
+
+/** A count drill with both of its two answers right, unless `fields` says otherwise. */
+export function buildDrillTotals(fields: Partial<DrillTotals>): DrillTotals {
+  return {
+    kind: 'countdeck',
+    speedSec: 1,
+    items: 2,
+    correctCount: 2,
+    enteredCount: null,
+    actualCount: null,
+    durationMs: 5000,
+    score: null,
+    ...fields,
+  };
 }

@@ -34,7 +34,7 @@ export function logHand(loaded: LoadedSession, codes: string) {
 
 export function gradePendingDecision(loaded: LoadedSession, action: Action) {
   const { input } = getPendingDecision(loaded)!;
-  return createDecisionStep(input.situation, action, blackjackEvaluator.evaluate(input));
+  return createDecisionStep(input.situation, action, blackjackEvaluator.evaluateHand(input));
 }
 
 export function logDecision(loaded: LoadedSession, action: Action) {

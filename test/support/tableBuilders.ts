@@ -38,7 +38,7 @@ export function createGame(
   return { loaded: replaySession(session), table: createTableState(presetSnapshot, config) };
 }
 
-export function playStep(game: TableGame, step: Step): TableGame {
+function playStep(game: TableGame, step: Step): TableGame {
   const { table, steps } = playUserStep(game.table, step);
   return { table, loaded: extendSession(game.loaded, steps) };
 }

@@ -23,7 +23,7 @@ interface CardKeyProps extends Pick<ExactCardKeypadProps, 'onPressCard'> {
 }
 
 /** On a hardware keyboard, a rank key followed by a suit key enters a card. */
-export function useTypedCard(onCard: (card: SuitedCard) => void): void {
+function useTypedCard(onCard: (card: SuitedCard) => void): void {
   const typedRank = useRef<Rank | undefined>(undefined);
   useKeyPress((key) => {
     const rank = typedRank.current;

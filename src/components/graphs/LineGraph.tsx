@@ -20,7 +20,7 @@ const MARGIN = { top: 10, right: 10, bottom: 24, left: 40 } as const;
 const MAX_BUCKET_COUNT = 250;
 const LABEL_PROPS = { fill: palette.muted, fontFamily: FONT_FAMILY.body, fontSize: FONT_SIZE.xs };
 
-export interface GraphMarker extends GraphPoint {
+interface GraphMarker extends GraphPoint {
   readonly radius: number;
 }
 

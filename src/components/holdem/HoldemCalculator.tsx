@@ -39,7 +39,7 @@ export function HoldemCalculator(): ReactNode {
   const method = resolveMethod(input, state.method);
   const run = useCancellableRun(
     problems.length === 0 ? JSON.stringify([input, method]) : null,
-    (options) => equityEvaluator.evaluate(input, { ...options, method }),
+    (options) => equityEvaluator.evaluateEquity(input, { ...options, method }),
   );
   const result = run.result?.result ?? null;
 

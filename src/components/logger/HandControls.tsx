@@ -6,7 +6,7 @@ import { useActiveSession } from '@/hooks/useStores';
 
 import { useStepUndo } from './useStepUndo';
 
-export function UndoButton(): ReactNode {
+function UndoButton(): ReactNode {
   const undoStep = useStepUndo();
   const canUndo = useActiveSession((state) => Boolean(state.active?.state.stepCount));
   return (

@@ -45,7 +45,9 @@ export function useHandLogging(): HandLogging {
     if (!decision?.legalActions.includes(action)) return;
     const { input } = decision;
     setPreferredRecipient(null);
-    recordSteps([createDecisionStep(input.situation, action, blackjackEvaluator.evaluate(input))]);
+    recordSteps([
+      createDecisionStep(input.situation, action, blackjackEvaluator.evaluateHand(input)),
+    ]);
   }
 
   return { preferredRecipient, setPreferredRecipient, logHandCard, startHand, logDecision };

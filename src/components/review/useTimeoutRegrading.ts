@@ -18,7 +18,7 @@ export function useTimeoutRegrading({ session, state }: LoadedSession): void {
     for (const { stepIndex, situation, unseen } of hands) {
       const input = { rules: session.presetSnapshot, situation, unseen };
       const options = { signal, timeLimitMs: Infinity };
-      evaluations.set(stepIndex, await blackjackEvaluator.evaluateInBackground(input, options));
+      evaluations.set(stepIndex, await blackjackEvaluator.evaluateHandInBackground(input, options));
     }
     await editSession(session.id, (stored) =>
       stored.steps.length === state.stepCount

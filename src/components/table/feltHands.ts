@@ -24,7 +24,7 @@ const PEEK_RESULT_LABELS: Readonly<Record<PeekResult, string>> = {
   insuranceWon: 'insurance wins',
 };
 
-export interface FeltCard {
+interface FeltCard {
   /** Unique in the round. A card keeps it when a split moves it to another hand. */
   readonly key: string;
   /** Null while face down. */

@@ -32,7 +32,7 @@ export interface Point {
 
 export interface Box extends Point, Size {}
 
-export interface CardLayout extends Point {
+interface CardLayout extends Point {
   /** The Hi-Lo tag, relative to the card. */
   readonly tag: Box;
 }

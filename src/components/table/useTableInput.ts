@@ -58,7 +58,7 @@ export function useTableInput(
   function playChoice(choice: Choice): void {
     if (!input) return;
     const step = createChoiceStep(input.situation, choice, () =>
-      blackjackEvaluator.evaluate(input),
+      blackjackEvaluator.evaluateHand(input),
     );
     playStep({ ...step, isHinted });
   }

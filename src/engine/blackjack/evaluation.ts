@@ -27,7 +27,7 @@ export interface ChartAdvice {
   readonly bustChance: number;
 }
 
-export interface ExactEvaluation extends ChartAdvice {
+interface ExactEvaluation extends ChartAdvice {
   readonly kind: 'exact';
   readonly actionEvs: ActionEvs;
   readonly dealer: DealerDistribution;
@@ -35,7 +35,7 @@ export interface ExactEvaluation extends ChartAdvice {
   readonly isBeforePeek: boolean;
 }
 
-export interface EstimatedEvaluation extends ChartAdvice {
+interface EstimatedEvaluation extends ChartAdvice {
   readonly kind: 'estimated';
   readonly reason: EstimateReason;
   /** With `insufficientCards`: the exact figures that do not depend on the missing cards. */

@@ -6,7 +6,7 @@ import { formatQuantity } from '../text/numbers';
 import { countCorrectAnswers, type DrillAnswer } from './drillResult';
 import { gradeText } from './drillSession';
 
-export const RECALL_LENGTH = { min: 3, max: 26 } as const;
+const RECALL_LENGTH = { min: 3, max: 26 } as const;
 
 /** The longest run recalled, or 0 if none was. */
 export function getRecallSpan(answers: readonly DrillAnswer[]): number {

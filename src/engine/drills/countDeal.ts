@@ -23,7 +23,7 @@ export interface CountDealOptions {
   readonly hasStops: boolean;
 }
 
-export interface CountStop {
+interface CountStop {
   /** The number of flashes dealt before the count is asked. */
   readonly flashCount: number;
   readonly runningCount: number;

@@ -8,7 +8,7 @@ import type { DrillAnswer } from './drillResult';
 import { formatAnswerCards, gradeText } from './drillSession';
 
 /** A guess within this many percentage points of the equity counts as right. */
-export const GUESS_TOLERANCE_POINTS = 5;
+const GUESS_TOLERANCE_POINTS = 5;
 
 const BOARD_SIZES = { Preflop: 0, Flop: 3, Turn: 4 } as const;
 

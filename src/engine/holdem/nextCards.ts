@@ -13,7 +13,7 @@ import { assertValidInput } from './validation';
 
 const ROUNDING_TOLERANCE = 1e-9;
 
-export interface NextCard {
+interface NextCard {
   readonly card: SuitedCard;
   /** Each seat's equity once `card` is on the board. */
   readonly equities: readonly number[];

@@ -48,7 +48,7 @@ export interface ShuffleStep {
   readonly cardsInPlay: readonly Card[];
 }
 
-export interface EnteredCountStep {
+interface EnteredCountStep {
   readonly kind: 'countCheck';
   readonly enteredCount: number;
 }

@@ -6,7 +6,7 @@ import type { Session, SessionType } from './session';
 import type { LoadedSession } from './sessionState';
 
 /** One graded decision or drill answer. */
-export interface Attempt {
+interface Attempt {
   readonly cellKey: CellKey | null;
   readonly isCorrect: boolean;
   readonly evLoss: number | null;

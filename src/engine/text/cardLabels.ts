@@ -7,7 +7,7 @@ const COURT_RANK_NAMES: Partial<Record<Rank, string>> = {
   A: 'Ace',
 };
 
-export const SUIT_WORDS: Readonly<Record<Suit, string>> = {
+const SUIT_WORDS: Readonly<Record<Suit, string>> = {
   s: 'spades',
   h: 'hearts',
   d: 'diamonds',

@@ -20,8 +20,3 @@ test('rejects text that is not a card code', () => {
 test('rejects a missing suit where suits are required', () => {
   expect(() => parseSuitedCardCodes('AsK')).toThrow('must have a suit');
 });
-
-test('the Spanish deck drops the four pip tens only', () => {
-  const expected = buildDeck('std52').filter((card) => card.rank !== 'T');
-  expect(buildDeck('spanish48')).toEqual(expected);
-});

@@ -48,7 +48,7 @@ function gradeHand(playerCodes: string, upCode: string, action: Action) {
     createSituation(parseCardCodes(playerCodes), parseCardCodes(upCode)[0]),
   );
   const { blackjackEvaluator } = createBlackjackServices(createSteppingClock(0));
-  return gradeChartAnswer(input, action, blackjackEvaluator.evaluate(input));
+  return gradeChartAnswer(input, action, blackjackEvaluator.evaluateHand(input));
 }
 
 describe.each(DECK_VARIANTS)('from one %s deck', (variant) => {

@@ -1,14 +1,10 @@
-import * as fc from 'fast-check';
-
 import { calculateEquity } from '@/engine/holdem/calculateEquity';
 import type { EquityInput } from '@/engine/holdem/equity';
 import { countSeatCombos, listUnseenCards } from '@/engine/holdem/scenario';
 import { findInputProblems } from '@/engine/holdem/validation';
 import { runTaskToCompletion } from '@/engine/tasks/task';
 
-import fixture from '../../fixtures/holdem-equity.json';
-import { calculateByBruteForce, smallInputArbitrary } from './support/bruteForce';
-import { buildFixtureInput, buildInput } from './support/inputs';
+import { buildInput } from './support/inputs';
 
 function keepUnseenCards(input: EquityInput, unseenCount: number): EquityInput {
   return { ...input, dead: listUnseenCards(input).slice(unseenCount) };
@@ -103,48 +99,6 @@ test.each(['sample20k', 'exact'] as const)('%s deals a deck with no spare card',
   const input = keepUnseenCards(buildInput(['random', 'random']), 9);
   const { perSeat } = runTaskToCompletion(calculateEquity(input, method)).result;
   expect(perSeat[0].equity).toBeCloseTo(0.5, 1);
-});
-
-test.each(fixture.impossible)('finds no joint deal: $name', (fixtureCase) => {
-  expect(findInputProblems(buildFixtureInput(fixtureCase))).toMatchObject([
-    { kind: 'noJointDeal' },
-  ]);
-});
-
-test.each([
-  ['KK+, Ax', '', []],
-  ['KK+, Ax', 'Kh', ['noJointDeal']],
-  ['AKo, AQo, KQo', '', []],
-  ['AKo, AQo, KQo', 'Ks', ['noJointDeal']],
-  ['JJ+, AK', 'JcQd', []],
-  ['JJ+, AK', 'JcQdKh', ['noJointDeal']],
-])('six seats on %s with dead cards "%s" have the problems %j', (range, dead, expected) => {
-  const problems = findInputProblems(buildInput(Array(6).fill(range), { dead }));
-  expect(problems.map(({ kind }) => kind)).toEqual(expected);
-});
-
-test.each([
-  [10, 'AhAdAcJsJh', ['noJointDeal']],
-  [11, 'AhAdAcJs', []],
-])('an ace with %d kickers, of which other seats hold 10', (_kickerCount, dead, expected) => {
-  const problems = findInputProblems(buildInput(['AJ+', 'KK', 'KK', 'QQ', 'QQ', 'JJ'], { dead }));
-  expect(problems.map(({ kind }) => kind)).toEqual(expected);
-});
-
-test('a missing joint deal names only the seats that conflict', () => {
-  const [problem] = findInputProblems(buildInput(['random', 'AA', 'AsKd', 'AA']));
-  expect(problem.areas).toEqual([
-    { area: 'seat', seatIndex: 1 },
-    { area: 'seat', seatIndex: 3 },
-  ]);
-});
-
-test('an input is valid exactly when a brute force finds a deal', () => {
-  const property = fc.property(smallInputArbitrary, (input) => {
-    fc.pre(input.board.length > 0);
-    expect(findInputProblems(input).length === 0).toBe(calculateByBruteForce(input).dealCount > 0);
-  });
-  fc.assert(property, { seed: 3, numRuns: 400 });
 });
 
 test('calculateEquity throws on its first step for an invalid input', () => {

@@ -53,7 +53,7 @@ function ChartQuizRun({
   useBlackjackEvaluation(question);
 
   function submitAction(action: Action): void {
-    submitAnswer(gradeChartAnswer(question, action, blackjackEvaluator.evaluate(question)));
+    submitAnswer(gradeChartAnswer(question, action, blackjackEvaluator.evaluateHand(question)));
   }
 
   return (

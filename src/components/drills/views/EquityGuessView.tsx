@@ -50,7 +50,10 @@ function EquityGuessRun({ streets, spotCount }: EquityGuessRunProps): ReactNode 
   );
   const { question: spot, questionIndex, answer, submitAnswer } = sequence;
   const { result: equityPercent } = useCalculation(String(questionIndex), async ({ signal }) => {
-    const report = await equityEvaluator.evaluate(getSpotInput(spot), { method: 'exact', signal });
+    const report = await equityEvaluator.evaluateEquity(getSpotInput(spot), {
+      method: 'exact',
+      signal,
+    });
     return roundSeatEquities(report.result.perSeat)[0].equityPercent;
   });
   const { width, height } = useStageSize(RESERVED_HEIGHT);

@@ -11,7 +11,7 @@ export const KEY_INCREMENTS: readonly number[] = Array.from({ length: 11 }, (_, 
 );
 
 /** What the states of one calculation share. No two tasks use the same context. */
-export interface SolverContext extends WorkBudget {
+interface SolverContext extends WorkBudget {
   readonly upValue: number;
   readonly h17: boolean;
   /** The value of the hole card that makes a blackjack, or 0 if there is none. */

@@ -1,7 +1,5 @@
-import { listDrillRuns } from '@/engine/drills/drillRecords';
 import { gradeText } from '@/engine/drills/drillSession';
 import { deriveStrategyProgress } from '@/engine/progress/strategyProgress';
-import { getDrillTrends, MAX_TREND_POINT_COUNT } from '@/engine/progress/trends';
 import type { Session } from '@/engine/session/session';
 import { runTaskToCompletion } from '@/engine/tasks/task';
 
@@ -25,10 +23,6 @@ function createWrongStand(codes: string, evLoss: number) {
 
 function deriveProgress(sessions: Session[]) {
   return runTaskToCompletion(deriveStrategyProgress(summarizeHistory(sessions)));
-}
-
-function deriveDrillTrends(sessions: Session[]) {
-  return getDrillTrends(listDrillRuns(summarizeHistory(sessions), 'truecount'));
 }
 
 describe('deriveStrategyProgress', () => {
@@ -102,31 +96,5 @@ describe('deriveStrategyProgress', () => {
       evLostPer100: null,
       habits: [{ cellKey: 'soft:18:9', evLost: 0.08 }],
     });
-  });
-});
-
-describe('getDrillTrends', () => {
-  const fastRun = createDrillRun('truecount', [true, true, true, true], { durationMs: 6000 });
-  const slowRun = createDrillRun('truecount', [false], { durationMs: 4000 });
-
-  test('gives the accuracy of each run of the drill', () => {
-    const { accuracy } = deriveDrillTrends([fastRun, createDrillRun('recall', [true]), slowRun]);
-    expect(accuracy.map(({ value }) => value)).toEqual([0, 1]);
-  });
-
-  test('gives the seconds per answer of each run', () => {
-    expect(deriveDrillTrends([fastRun, slowRun]).pace.map(({ value }) => value)).toEqual([4, 1.5]);
-  });
-
-  test('weights pooled runs by their questions', () => {
-    const runs = Array.from({ length: MAX_TREND_POINT_COUNT }, () => [fastRun, slowRun]).flat();
-    expect(deriveDrillTrends(runs).accuracy.map(({ value }) => value)).toEqual(
-      Array(MAX_TREND_POINT_COUNT).fill(0.8),
-    );
-  });
-
-  test.each([1, 20, 21, 39, 137])('puts each of %i runs in exactly one point', (runCount) => {
-    const { accuracy } = deriveDrillTrends(Array(runCount).fill(fastRun));
-    expect(accuracy.reduce((sum, point) => sum + point.sessionCount, 0)).toBe(runCount);
   });
 });

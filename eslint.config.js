@@ -36,6 +36,11 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
+    // This rule protects Metro's inlining of variables, and these files run in Node.
+    files: ['{bench,scripts}/**/*.ts'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
     files: ['index.ts', '{src,dev,bench,scripts}/**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

@@ -1,8 +1,19 @@
 import { z } from 'zod/v3';
 
 import { createSituation, getLegalActions } from '@/engine/blackjack/actions';
-import type { ActionEvs, BlackjackInput, DealerDistribution } from '@/engine/blackjack/evaluation';
-import { calculateDealerDistribution, getBustChance } from '@/engine/blackjack/shoeOdds';
+import {
+  type ActionEvs,
+  type BlackjackEvaluation,
+  type BlackjackInput,
+  type DealerDistribution,
+} from '@/engine/blackjack/evaluation';
+import {
+  createUnseenState,
+  findDealerEstimateReason,
+  getBustChance,
+  type DealerInput,
+} from '@/engine/blackjack/shoeOdds';
+import { getDealerDistribution } from '@/engine/blackjack/solver/dealer';
 import { parseCardCodes } from '@/engine/cards/card';
 import { DECK_VARIANTS } from '@/engine/cards/deck';
 import { PRESET_LIMITS } from '@/engine/presets/preset';
@@ -39,13 +50,23 @@ function parseRemainingCounts(remaining: readonly number[]): RankCounts {
   return { T: 0, J: 0, Q: 0, ...Object.fromEntries(entries) };
 }
 
+/** Returns null if the dealer must have a blackjack or might run out of cards. */
+export function calculateDealerDistribution(input: DealerInput): DealerDistribution | null {
+  const shoe = createUnseenState(input);
+  return findDealerEstimateReason(shoe) === null ? getDealerDistribution(shoe) : null;
+}
+
+/** Includes the EVs that an estimated evaluation still has. */
+export function getKnownEvs(evaluation: BlackjackEvaluation): ActionEvs {
+  return (evaluation.kind === 'exact' ? evaluation : evaluation.partial)?.actionEvs ?? {};
+}
+
 async function calculateKnownEvs(
   evaluator: BlackjackEvaluator,
   input: BlackjackInput,
 ): Promise<ActionEvs> {
   if (getLegalActions(input.situation, input.rules).length === 0) return {};
-  const evaluation = await evaluator.evaluateHandInBackground(input, { timeLimitMs: Infinity });
-  return (evaluation.kind === 'exact' ? evaluation : evaluation.partial)?.actionEvs ?? {};
+  return getKnownEvs(await evaluator.evaluateHandInBackground(input, { timeLimitMs: Infinity }));
 }
 
 /** An action is null if it is illegal or if the cards might run out after it. */

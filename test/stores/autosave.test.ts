@@ -74,22 +74,28 @@ test('undo takes back a shuffle', async () => {
   expect(stores.activeSession.getState().active?.state.runningCount).toBe(2);
 });
 
-test('a failed write shows a toast and leaves the session usable', async () => {
+async function logCardsWhileWritesFail() {
   const { storage, stores } = await startStoredSession();
   storage.shouldFailWrite = () => true;
   appendCards(stores, '23');
   await waitForWrites();
+  return { storage, stores };
+}
+
+test('a failed write shows a toast', async () => {
+  const { stores } = await logCardsWhileWritesFail();
   expect(listToastMessages(stores)).toEqual([
     expect.stringContaining('The last action was not saved'),
   ]);
+});
+
+test('a failed write leaves the session usable', async () => {
+  const { stores } = await logCardsWhileWritesFail();
   expect(stores.activeSession.getState().active?.state.runningCount).toBe(2);
 });
 
 test('a later write of another key retries a failed write', async () => {
-  const { storage, stores } = await startStoredSession();
-  storage.shouldFailWrite = () => true;
-  appendCards(stores, '23');
-  await waitForWrites();
+  const { storage, stores } = await logCardsWhileWritesFail();
   storage.shouldFailWrite = () => false;
   stores.preferences.getState().updateSettings({ haptics: false });
   await waitForWrites();

@@ -38,9 +38,14 @@ test('a range with a known id is replaced', async () => {
   expect(readStoredRanges()).toEqual([edited]);
 });
 
-test('an invalid range is skipped and reported', async () => {
-  const { loadRanges, stores } = await openRangeStore([INVALID_RANGE, PREMIUM_RANGE]);
+test('an invalid range is skipped', async () => {
+  const { loadRanges } = await openRangeStore([INVALID_RANGE, PREMIUM_RANGE]);
   expect(await loadRanges()).toEqual([PREMIUM_RANGE]);
+});
+
+test('an invalid range is reported', async () => {
+  const { loadRanges, stores } = await openRangeStore([INVALID_RANGE, PREMIUM_RANGE]);
+  await loadRanges();
   expect(listToastMessages(stores)).toEqual(['1 record could not be read']);
 });
 

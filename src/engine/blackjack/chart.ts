@@ -1,5 +1,5 @@
 import { getLegalActions, type Action, type Situation } from './actions';
-import { getCellAddress, type CellAddress, type ChartSection } from './chartCell';
+import type { CellAddress, ChartSection } from './chartCell';
 import type { ActionEvs } from './evaluation';
 import type { BlackjackRules } from './rules';
 
@@ -54,11 +54,6 @@ export function getCellAction(
   return fallback === null || getLegalActions(situation, rules).includes(action)
     ? action
     : fallback;
-}
-
-/** `situation` must have at least one legal action. */
-export function getChartAction(chart: StrategyChart, situation: Situation): Action {
-  return getCellAction(getChartCell(chart, getCellAddress(situation)), situation, chart.rules);
 }
 
 /** Returns the conventional code: H, S, P, Dh, Ds, Rh, Rs or Rp. */

@@ -1,9 +1,9 @@
 import type { Card } from '../cards/card';
 import type { RankCounts } from '../shoe/shoe';
-import type { DealerDistribution, EstimateReason } from './evaluation';
+import type { EstimateReason } from './evaluation';
 import { getCardValue, getHandTotal } from './hand';
 import type { BlackjackRules } from './rules';
-import { getDealerDistribution, getNoBlackjackChance } from './solver/dealer';
+import { getNoBlackjackChance } from './solver/dealer';
 import { canStandExhaust } from './solver/exhaustion';
 import { createShoeState, type ShoeState } from './solver/shoeState';
 import { ACE_VALUE, getValueCounts, TEN_VALUE } from './values';
@@ -31,12 +31,6 @@ export function createUnseenState({ rules, dealerUp, unseen }: DealerInput): Sho
 export function findDealerEstimateReason(shoe: ShoeState): EstimateReason | null {
   if (canStandExhaust(shoe)) return 'insufficientCards';
   return getNoBlackjackChance(shoe) === 0 ? 'dealerBlackjack' : null;
-}
-
-/** Returns null if the dealer must have a blackjack or might run out of cards. */
-export function calculateDealerDistribution(input: DealerInput): DealerDistribution | null {
-  const shoe = createUnseenState(input);
-  return findDealerEstimateReason(shoe) === null ? getDealerDistribution(shoe) : null;
 }
 
 /** Returns null if no card is left to be the hole card. */

@@ -1,13 +1,14 @@
 import * as fc from 'fast-check';
 
 import { getLegalActions } from '@/engine/blackjack/actions';
-import { getChartAction, getChartCell } from '@/engine/blackjack/chart';
+import { getChartCell } from '@/engine/blackjack/chart';
 import { deriveChart, deriveChartAction } from '@/engine/blackjack/strategy/deriveChart';
 import { createStrategyCache } from '@/engine/blackjack/strategy/strategyCache';
 import { RANKS } from '@/engine/cards/card';
 import { SINGLE_DECK_PRESET } from '@/engine/presets/preset';
 import { runTaskToCompletion } from '@/engine/tasks/task';
 
+import { getChartAction } from './support/chartAction';
 import { createInput, getExactEvaluation, type InputOptions } from './support/inputs';
 
 describe('deriveChartAction', () => {

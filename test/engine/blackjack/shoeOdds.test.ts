@@ -1,9 +1,6 @@
-import {
-  calculateDealerDistribution,
-  evaluateNatural,
-  getBustChance,
-} from '@/engine/blackjack/shoeOdds';
+import { evaluateNatural, getBustChance } from '@/engine/blackjack/shoeOdds';
 
+import { calculateDealerDistribution } from '../../../dev/answer/blackjack';
 import { createInput, type InputOptions } from './support/inputs';
 
 function createDealerInput(label: string, options?: InputOptions) {

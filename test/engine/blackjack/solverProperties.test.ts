@@ -2,7 +2,8 @@ import * as fc from 'fast-check';
 
 import { sumValues } from '@/engine/math/arithmetic';
 
-import { calculateKnownEvs, convertPlainInput, getExactEvaluation } from './support/inputs';
+import { getKnownEvs } from '../../../dev/answer/blackjack';
+import { convertPlainInput, evaluateInput, getExactEvaluation } from './support/inputs';
 import { evaluateByPlainRecursion, getTotal, type PlainInput } from './support/plainRecursion';
 import { calculateSequentialSplitEv } from './support/sequentialSplit';
 
@@ -84,7 +85,7 @@ test('the last permitted split equals the plain recursion', () => {
 test('every EV given on a nearly empty shoe equals the plain recursion', () => {
   const inputArbitrary = createInputArbitrary(createSmallShoeArbitrary(0, 8), nonPairArbitrary);
   const property = fc.property(inputArbitrary, (input) => {
-    const actualEntries = Object.entries(calculateKnownEvs(convertPlainInput(input)));
+    const actualEntries = Object.entries(getKnownEvs(evaluateInput(convertPlainInput(input))));
     fc.pre(actualEntries.length > 0);
 
     expect(evaluateByPlainRecursion(input)).toMatchObject(
@@ -109,7 +110,7 @@ test.each([1, 2, 3])(
         const input = { ...baseInput, remaining };
         fc.pre(handCount === 1 || input.playerValues[0] !== 1);
 
-        const actual = calculateKnownEvs(convertPlainInput(input, handCount)).split;
+        const actual = getKnownEvs(evaluateInput(convertPlainInput(input, handCount))).split;
         fc.pre(actual !== undefined);
 
         expect(actual).toBeCloseTo(

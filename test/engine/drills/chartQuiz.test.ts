@@ -1,4 +1,4 @@
-import { createSituation, getLegalActions, type Action } from '@/engine/blackjack/actions';
+import { getLegalActions, type Action } from '@/engine/blackjack/actions';
 import {
   CHART_SECTIONS,
   formatCellKey,
@@ -6,10 +6,8 @@ import {
   parseCellKey,
   type CellKey,
 } from '@/engine/blackjack/chartCell';
-import { parseCardCodes } from '@/engine/cards/card';
 import { DECK_VARIANTS } from '@/engine/cards/deck';
 import {
-  createFreshShoeInput,
   dealChartQuestion,
   findQuizCell,
   gradeChartAnswer,
@@ -18,11 +16,12 @@ import {
   pickQuizCells,
 } from '@/engine/drills/chartQuiz';
 import { getMissWeights } from '@/engine/drills/missWeights';
-import { SINGLE_DECK_PRESET, SIX_DECK_PRESET } from '@/engine/presets/preset';
+import { SINGLE_DECK_PRESET } from '@/engine/presets/preset';
 import { createSeededRandom } from '@/engine/random/random';
 import { createBlackjackServices } from '@/services/blackjackServices';
 
 import { createSteppingClock } from '../../standIns/steppingClock';
+import { createInput } from '../blackjack/support/inputs';
 
 const MISSED_CELL: CellKey = 'soft:18:9';
 
@@ -42,11 +41,8 @@ function measureDrawShare(results: boolean[]) {
   return cells.filter((cell) => formatCellKey(cell) === MISSED_CELL).length / cells.length;
 }
 
-function gradeHand(playerCodes: string, upCode: string, action: Action) {
-  const input = createFreshShoeInput(
-    SIX_DECK_PRESET,
-    createSituation(parseCardCodes(playerCodes), parseCardCodes(upCode)[0]),
-  );
+function gradeHand(label: string, action: Action) {
+  const input = createInput(label);
   const { blackjackEvaluator } = createBlackjackServices(createSteppingClock(0));
   return gradeChartAnswer(input, action, blackjackEvaluator.evaluateHand(input));
 }
@@ -117,7 +113,7 @@ test.each([undefined, '', 'hard:22:5', 'soft:12:5', 'hard:16'])('%p is not a qui
 });
 
 test('hitting 6,5 v 10 costs the gap to doubling', () => {
-  expect(gradeHand('6s5h', 'Td', 'hit')).toMatchObject({
+  expect(gradeHand('6s5h v Td', 'hit')).toMatchObject({
     isCorrect: false,
     expected: 'Double',
     cellKey: 'hard:11:10',
@@ -126,5 +122,5 @@ test('hitting 6,5 v 10 costs the gap to doubling', () => {
 });
 
 test('a play that beats the chart for its exact cards is not a miss', () => {
-  expect(gradeHand('4s5h7d', 'Td', 'stand')).toMatchObject({ isCorrect: true, expected: 'Hit' });
+  expect(gradeHand('4s5h7d v Td', 'stand')).toMatchObject({ isCorrect: true, expected: 'Hit' });
 });

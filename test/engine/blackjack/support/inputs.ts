@@ -60,9 +60,3 @@ export function getExactEvaluation(input: BlackjackInput) {
   }
   return evaluation;
 }
-
-/** Includes the EVs that an estimated evaluation still has. */
-export function calculateKnownEvs(input: BlackjackInput) {
-  const evaluation = evaluateInput(input);
-  return evaluation.kind === 'exact' ? evaluation.actionEvs : (evaluation.partial?.actionEvs ?? {});
-}

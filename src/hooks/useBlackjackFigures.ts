@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import type { StrategyChart } from '@/engine/blackjack/chart';
 import type { BlackjackEvaluation, BlackjackInput } from '@/engine/blackjack/evaluation';
 import type { BlackjackRules } from '@/engine/blackjack/rules';
+import type { ChartRequest } from '@/services/strategyProvider';
 
 import { useCalculation, type Calculation } from './useCalculation';
 import { useServices } from './useServices';
@@ -20,11 +21,15 @@ export function useBlackjackEvaluation(
   ).result;
 }
 
-export function useStrategyChart(rules: BlackjackRules): Calculation<StrategyChart> {
+export function useStrategyChart(
+  request: ChartRequest,
+  isEnabled = true,
+): Calculation<StrategyChart> {
   const { strategyProvider } = useServices();
-  const cachedChart = strategyProvider.getCachedChart(rules);
-  const calculation = useCalculation(cachedChart ? null : JSON.stringify(rules), (options) =>
-    strategyProvider.loadChart(rules, options),
+  const cachedChart = strategyProvider.getCachedChart(request);
+  const calculation = useCalculation(
+    isEnabled && !cachedChart ? JSON.stringify(request) : null,
+    (options) => strategyProvider.loadChart(request, options),
   );
   return cachedChart ? { result: cachedChart, progress: 1 } : calculation;
 }

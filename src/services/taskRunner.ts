@@ -2,7 +2,7 @@ import type { Task } from '@/engine/tasks/task';
 
 import type { Clock } from './clock';
 
-export const SLICE_DURATION_MS = 14;
+export const SLICE_DURATION_MS = 12;
 
 export interface TaskOptions {
   readonly signal?: AbortSignal;

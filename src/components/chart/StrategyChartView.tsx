@@ -1,82 +1,57 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { useState, type ReactNode } from 'react';
 
 import { Panel } from '@/components/common/Panel';
-import { Tag } from '@/components/common/Tag';
-import { CaptionText, HeadingText } from '@/components/common/Typography';
-import { ACTIONS } from '@/engine/blackjack/actions';
-import {
-  ACTION_CODES,
-  formatCellCode,
-  getChartCell,
-  type StrategyChart,
-} from '@/engine/blackjack/chart';
-import { CHART_SECTIONS, type CellAddress } from '@/engine/blackjack/chartCell';
-import { CHOICE_LABELS } from '@/engine/text/blackjackLabels';
-import { describeCellAction } from '@/engine/text/chartExplanation';
-import { palette } from '@/theme/palette';
+import { RunProgress } from '@/components/common/RunProgress';
+import { CaptionText } from '@/components/common/Typography';
+import { HouseEdgeText } from '@/components/presets/HouseEdgeText';
+import type { ChartCell } from '@/engine/blackjack/chart';
+import type { RulePreset } from '@/engine/presets/preset';
+import { describePreset, FIXED_RULES_TEXT } from '@/engine/text/presetLabels';
+import { useStrategyChart } from '@/hooks/useBlackjackFigures';
 
 import { ChartCellSheet } from './ChartCellSheet';
-import { ChartGrid, SECTION_HEADINGS, type CellAppearance } from './ChartGrid';
+import { ChartLegend } from './ChartLegend';
+import { ChartSectionPanel } from './ChartSectionPanel';
 
-export function StrategyChartView({ chart }: { readonly chart: StrategyChart }): ReactNode {
-  const [selectedAddress, setSelectedAddress] = useState<CellAddress | null>(null);
+export function StrategyChartView({ preset }: { readonly preset: RulePreset }): ReactNode {
+  const [selectedCell, setSelectedCell] = useState<ChartCell | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // Only the first section is on screen at first, so the others render after it.
-  const sectionCount = useDeferredValue<number>(CHART_SECTIONS.length, 1);
-  const actions = ACTIONS.filter(
-    (action) => action !== 'surrender' || chart.rules.surrender !== 'none',
-  );
+  // Hard totals fill the screen and need no split EVs, so they are derived and shown first.
+  const hardTotals = useStrategyChart({ ...preset, sections: ['hard'] });
+  const allSections = useStrategyChart(preset, hardTotals.result !== null);
 
-  function getCellAppearance(address: CellAddress): CellAppearance {
-    const cell = getChartCell(chart, address);
-    return {
-      text: formatCellCode(cell),
-      description: describeCellAction(cell),
-      backgroundColor: palette[cell.action],
-      color: palette.onGold,
-    };
-  }
-
-  function openCell(address: CellAddress): void {
-    setSelectedAddress(address);
+  function openCell(cell: ChartCell): void {
+    setSelectedCell(cell);
     setIsSheetOpen(true);
   }
 
   return (
     <>
-      <YStack gap="$sm">
-        <XStack flexWrap="wrap" gap="$xs">
-          {actions.map((action) => (
-            <Tag
-              key={action}
-              label={`${ACTION_CODES[action]} · ${CHOICE_LABELS[action]}`}
-              color={action}
-              isFilled
-            />
-          ))}
-        </XStack>
-        <CaptionText size="xs">
-          A second letter is the play when the first is not allowed: Dh is double, otherwise hit.
-          Tap a cell to see why.
-        </CaptionText>
-      </YStack>
-      {CHART_SECTIONS.slice(0, sectionCount).map((section) => (
-        <Panel key={section} padding="$sm" gap="$xs">
-          <XStack flexWrap="wrap" justifyContent="space-between" padding="$xs">
-            <HeadingText>{SECTION_HEADINGS[section]}</HeadingText>
-            <CaptionText size="xs">Dealer’s up card</CaptionText>
-          </XStack>
-          <ChartGrid
-            section={section}
-            getCellAppearance={getCellAppearance}
-            onPressCell={openCell}
+      <ChartLegend hasSurrender={preset.surrender !== 'none'} />
+      {hardTotals.result && (
+        <ChartSectionPanel section="hard" chart={hardTotals.result} onPressCell={openCell} />
+      )}
+      {allSections.result ? (
+        <>
+          <ChartSectionPanel section="soft" chart={allSections.result} onPressCell={openCell} />
+          <ChartSectionPanel section="pairs" chart={allSections.result} onPressCell={openCell} />
+        </>
+      ) : (
+        <Panel>
+          <CaptionText>Working out the best play for every hand under these rules.</CaptionText>
+          <RunProgress
+            label="Working out the chart"
+            progress={hardTotals.result ? allSections.progress : hardTotals.progress}
           />
         </Panel>
-      ))}
-      {selectedAddress && (
+      )}
+      <Panel heading="Rules" accessory={allSections.result && <HouseEdgeText rules={preset} />}>
+        <CaptionText color="$text">{describePreset(preset)}</CaptionText>
+        <CaptionText>{FIXED_RULES_TEXT}</CaptionText>
+      </Panel>
+      {selectedCell && (
         <ChartCellSheet
-          cell={getChartCell(chart, selectedAddress)}
+          cell={selectedCell}
           isOpen={isSheetOpen}
           onClose={() => setIsSheetOpen(false)}
         />

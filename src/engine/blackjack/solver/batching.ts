@@ -1,6 +1,6 @@
 import type { Task } from '../../tasks/task';
 
-export const STEPS_PER_BATCH = 200;
+export const STEPS_PER_BATCH = 80;
 
 const BATCH_END = new Error('remainingSteps reached 0 outside runInBatches');
 

@@ -109,8 +109,12 @@ export function* deriveChartAction(cache: StrategyCache, situation: Situation): 
   return getCellAction(cell, situation, cache.rules);
 }
 
-export function* deriveChart(cache: StrategyCache): Task<StrategyChart> {
-  const rows = CHART_SECTIONS.flatMap((section) =>
+/** A section that is not in `sections` has no cells. */
+export function* deriveChart(
+  cache: StrategyCache,
+  sections: readonly ChartSection[] = CHART_SECTIONS,
+): Task<StrategyChart> {
+  const rows = sections.flatMap((section) =>
     [...CHART_ROWS[section], ...UNPRINTED_ROWS[section]].map((row) => ({ section, row })),
   );
   const derivedCells = yield* mapColumns(cache, rows, (column, { section, row }) =>

@@ -52,7 +52,6 @@ test('"Deal for me" opens a table with the chosen spots', async () => {
 test('the count and the visualizer include only the cards shown so far', async () => {
   await renderTable(createGame({ seed: SEED, pace: 'slow' }));
   await pressButtons('Deal', 'Deck');
-  await advanceTime(1000);
   expect(screen.getByLabelText('Cards left: 311')).toBeOnTheScreen();
   await pressButtons('Close');
   expect(screen.getByLabelText('Running count: +1')).toBeOnTheScreen();

@@ -42,7 +42,8 @@ function showStepsWhile(
 function isNextStepImmediate({ table, state }: TableView, steps: readonly Step[]): boolean {
   const lastStep: Step | undefined = steps[state.stepCount - 1];
   const isCardRequested =
-    lastStep?.kind === 'decision' && (lastStep.action === 'hit' || lastStep.action === 'double');
+    lastStep?.kind === 'handStart' ||
+    (lastStep?.kind === 'decision' && (lastStep.action === 'hit' || lastStep.action === 'double'));
   return isCardRequested || findDealerStep(table) === null;
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { G, Path, Rect, Text } from 'react-native-svg';
 
-import type { Card, Rank, Suit, SuitedCard } from '@/engine/cards/card';
+import type { Rank, Suit, SuitedCard } from '@/engine/cards/card';
 import { formatRank } from '@/engine/text/cardLabels';
 import { FONT_FAMILY } from '@/theme/fonts';
 import { palette } from '@/theme/palette';
@@ -100,8 +100,7 @@ export function FullArtwork({ rank, suit }: SuitedCard): ReactNode {
 }
 
 /** A large index that stays legible on a small card, and when only its left half shows. */
-export function CompactArtwork({ rank, suit }: Card): ReactNode {
-  if (suit === null) return <RankMark rank={rank} x={50} y={92} size={64} />;
+export function CompactArtwork({ rank, suit }: SuitedCard): ReactNode {
   return (
     <>
       <RankMark rank={rank} x={25} y={41} size={42} />

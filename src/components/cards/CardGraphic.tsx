@@ -7,6 +7,7 @@ import { describeCard } from '@/engine/text/cardLabels';
 import { palette } from '@/theme/palette';
 
 import { CompactArtwork, FullArtwork } from './CardArtwork';
+import { RankOnlyCard } from './RankOnlyCard';
 import { getInkColor } from './suitPaths';
 
 /** Height over width. */
@@ -34,9 +35,13 @@ function BackArtwork(): ReactNode {
 }
 
 export function CardGraphic({ card, width }: CardGraphicProps): ReactNode {
+  const height = width * CARD_ASPECT_RATIO;
+  if (card && !hasSuit(card))
+    return <RankOnlyCard rank={card.rank} width={width} height={height} />;
+
   return (
     <View accessible role="img" aria-label={card ? describeCard(card) : 'Face-down card'}>
-      <Svg width={width} height={width * CARD_ASPECT_RATIO} viewBox="0 0 100 140">
+      <Svg width={width} height={height} viewBox="0 0 100 140">
         <Rect
           x={0.5}
           y={0.5}
@@ -50,7 +55,7 @@ export function CardGraphic({ card, width }: CardGraphicProps): ReactNode {
           <BackArtwork />
         ) : (
           <G fill={palette[getInkColor(card.suit)]}>
-            {hasSuit(card) && width >= MIN_FULL_ARTWORK_WIDTH ? (
+            {width >= MIN_FULL_ARTWORK_WIDTH ? (
               <FullArtwork {...card} />
             ) : (
               <CompactArtwork {...card} />

@@ -5,21 +5,12 @@ import { XStack } from 'tamagui';
 import { ToolButton } from '@/components/common/ToolButton';
 
 import { DeckToolButton } from './DeckToolButton';
+import { useLogger } from './loggerState';
 import { useCardLogging } from './useCardLogging';
 
-interface BlackjackToolsProps {
-  readonly isCountHidden: boolean;
-  readonly canShuffle: boolean;
-  readonly isShuffleSuggested: boolean;
-  onToggleCountHidden(): void;
-}
-
-export function BlackjackTools({
-  isCountHidden,
-  canShuffle,
-  isShuffleSuggested,
-  onToggleCountHidden,
-}: BlackjackToolsProps): ReactNode {
+export function BlackjackTools(): ReactNode {
+  const { active, countQuestion, isShuffleSuggested } = useLogger();
+  const { isCountHidden } = active.session;
   const { shuffleShoe } = useCardLogging();
 
   return (
@@ -36,12 +27,12 @@ export function BlackjackTools({
         role="switch"
         aria-checked={isCountHidden}
         isHighlighted={isCountHidden}
-        onPress={onToggleCountHidden}
+        onPress={countQuestion.toggleCountHidden}
       />
       <ToolButton
         glyph="shuffle"
         label="Shuffle"
-        disabled={!canShuffle}
+        disabled={active.state.cardsSeen.length === 0}
         isHighlighted={isShuffleSuggested}
         onPress={shuffleShoe}
       />

@@ -1,57 +1,59 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { XStack } from 'tamagui';
 
+import { ActionButtons } from '@/components/blackjack/ActionButtons';
+import { HandCheckSheet } from '@/components/blackjack/HandCheckSheet';
 import { Button } from '@/components/common/Button';
-import { useActiveSession } from '@/hooks/useStores';
 
+import { useLogger } from './loggerState';
 import { useStepUndo } from './useStepUndo';
 
-function UndoButton(): ReactNode {
+export function HandControls(): ReactNode {
+  const { active, logging, legalActions, handDecisions, isHandInProgress, isCountAsked } =
+    useLogger();
+  const { presetSnapshot, isCountHidden, isExactCards, steps } = active.session;
   const undoStep = useStepUndo();
-  const canUndo = useActiveSession((state) => Boolean(state.active?.state.stepCount));
-  return (
-    <Button
-      label="Undo"
-      glyph="rotate-ccw"
-      isCompact
-      isFlexible
-      disabled={!canUndo}
-      onPress={undoStep}
-    />
-  );
-}
+  const [isCheckOpen, setIsCheckOpen] = useState(false);
 
-interface HandControlsProps {
-  readonly canCheck: boolean;
-  readonly isNewHandPrimary: boolean;
-  onCheck(): void;
-  onStartHand(): void;
-}
-
-export function HandControls({
-  canCheck,
-  isNewHandPrimary,
-  onCheck,
-  onStartHand,
-}: HandControlsProps): ReactNode {
   return (
-    <XStack gap={6}>
-      <UndoButton />
-      <Button
-        label="Check"
-        glyph="check-square"
-        isCompact
-        isFlexible
-        disabled={!canCheck}
-        onPress={onCheck}
+    <>
+      <XStack gap={6}>
+        <Button
+          label="Undo"
+          glyph="rotate-ccw"
+          isCompact
+          isFlexible
+          disabled={steps.length === 0}
+          onPress={undoStep}
+        />
+        <Button
+          label="Check"
+          glyph="check-square"
+          isCompact
+          isFlexible
+          disabled={handDecisions.length === 0}
+          onPress={() => setIsCheckOpen(true)}
+        />
+        <Button
+          label="New hand"
+          variant={isHandInProgress || isCountAsked ? 'secondary' : 'primary'}
+          isCompact
+          isFlexible
+          onPress={logging.startHand}
+        />
+      </XStack>
+      <ActionButtons
+        legalActions={legalActions}
+        hasShortcuts={!isExactCards}
+        onChoose={logging.logDecision}
       />
-      <Button
-        label="New hand"
-        variant={isNewHandPrimary ? 'primary' : 'secondary'}
-        isCompact
-        isFlexible
-        onPress={onStartHand}
+      <HandCheckSheet
+        hands={handDecisions}
+        rules={presetSnapshot}
+        isCountHidden={isCountHidden}
+        isOpen={isCheckOpen}
+        onClose={() => setIsCheckOpen(false)}
       />
-    </XStack>
+    </>
   );
 }

@@ -3,46 +3,42 @@ import type { ReactNode } from 'react';
 import { FeltSurface } from '@/components/cards/FeltSurface';
 import { Button } from '@/components/common/Button';
 import { BodyText, CaptionText } from '@/components/common/Typography';
-import type { LoadedSession } from '@/engine/session/sessionState';
-import type { CardRecipient } from '@/engine/session/step';
 import { SPANISH_COUNT_TEXT } from '@/engine/text/presetLabels';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsShortWindow } from '@/hooks/useIsTallWindow';
 
 import { HandSlots } from './HandSlots';
 import { getLoggerPrompt, type LoggerStatus } from './loggerPrompt';
+import { useLogger } from './loggerState';
 import { RecentCards } from './RecentCards';
 
-interface LoggerFeltProps extends LoggerStatus {
-  readonly active: LoadedSession;
-  onSelectRecipient(recipient: CardRecipient): void;
-  onEnterCount(): void;
-}
-
-/** The hand or the latest cards, above a prompt for the next input. */
-export function LoggerFelt({
-  active,
-  onSelectRecipient,
-  onEnterCount,
-  ...status
-}: LoggerFeltProps): ReactNode {
+function FeltContent(): ReactNode {
+  const { active, logging, countQuestion, ...status } = useLogger();
   const { session, state } = active;
   const { hand, recipient, isCountAsked, isShuffleSuggested } = status;
-  const isShort = useIsShortWindow();
   const prompt = getLoggerPrompt(status);
   useAnnouncement(prompt);
 
   return (
-    <FeltSurface flexGrow={1} padding={isShort ? '$xs' : '$sm'} gap="$xs">
+    <>
       {hand && !isCountAsked ? (
-        <HandSlots hand={hand} recipient={recipient} onSelectRecipient={onSelectRecipient} />
+        <HandSlots
+          hand={hand}
+          recipient={recipient}
+          onSelectRecipient={logging.setPreferredRecipient}
+        />
       ) : (
         <RecentCards
           cardsSeen={state.cardsSeen}
           display={session.isCountHidden ? 'last' : 'tagged'}
         >
           {isCountAsked && (
-            <Button label="Enter count" glyph="hash" variant="primary" onPress={onEnterCount} />
+            <Button
+              label="Enter count"
+              glyph="hash"
+              variant="primary"
+              onPress={() => countQuestion.setIsPadOpen(true)}
+            />
           )}
           {session.presetSnapshot.variant === 'spanish48' && state.cardsSeen.length === 0 && (
             <CaptionText size="xs">{SPANISH_COUNT_TEXT}</CaptionText>
@@ -57,6 +53,16 @@ export function LoggerFelt({
       >
         {prompt}
       </BodyText>
+    </>
+  );
+}
+
+/** The hand or the latest cards, above a prompt for the next input. */
+export function LoggerFelt(): ReactNode {
+  const isShort = useIsShortWindow();
+  return (
+    <FeltSurface flexGrow={1} padding={isShort ? '$xs' : '$sm'} gap="$xs">
+      <FeltContent />
     </FeltSurface>
   );
 }

@@ -6,7 +6,7 @@ import { describeCountCheck } from '@/engine/text/blackjackLabels';
 import { useSessionControls } from '@/hooks/useSessionControls';
 import { useStores } from '@/hooks/useStores';
 
-interface CountQuestion {
+export interface CountQuestion {
   readonly isDue: boolean;
   /** Only the user opens the pad: one that opened by itself would intercept presses of card keys. */
   readonly isPadOpen: boolean;

@@ -11,7 +11,7 @@ import { useStores } from '@/hooks/useStores';
 
 import { useCardLogging } from './useCardLogging';
 
-interface HandLogging {
+export interface HandLogging {
   /** The user's choice of who takes the next card, or null to follow the order of play. */
   readonly preferredRecipient: CardRecipient | null;
   setPreferredRecipient(recipient: CardRecipient): void;

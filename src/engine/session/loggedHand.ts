@@ -50,9 +50,11 @@ export function getLoggedHand(steps: readonly Step[]): LoggedHand | null {
   return { startStepIndex, playerHands, dealerUp, otherCards, isFinished };
 }
 
-/** True if the latest step, count checks aside, is a card outside the hand. */
+/** True if the latest step, count checks and Hold'em hands aside, is a card outside the hand. */
 export function isLoggingOtherCards(steps: readonly Step[]): boolean {
-  const lastStep = steps.findLast((step) => step.kind !== 'countCheck');
+  const lastStep = steps.findLast(
+    (step) => step.kind !== 'countCheck' && step.kind !== 'holdemHand',
+  );
   return lastStep?.kind === 'card' && lastStep.recipient === 'other';
 }
 

@@ -130,6 +130,20 @@ test('a count check that is due survives a reload', async ({ page }) => {
   expect(await waitForControl(page)).toBe('Enter count');
 });
 
+test('a double tap that opens the count pad types no digit', async ({ page }) => {
+  await openTable(page, createGameAtCountCheck());
+  await getButton(page, 'Enter count').dblclick({ delay: 40 });
+  await expect(getButton(page, 'Submit')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Submit')).toBeDisabled();
+});
+
+test('a double tap that closes the recount does not deal', async ({ page }) => {
+  await openTable(page, createGameAtCountCheck());
+  await pressButtons(page, 'Enter count', '9', '9', 'Submit');
+  await getButton(page, 'Carry on').dblclick({ delay: 40 });
+  expect(await waitForControl(page)).toBe('Deal');
+});
+
 test('two presses before a render play once', async ({ page }) => {
   await openTable(page, answerRequest(createGame({ seed: LOW_HAND_SEED })));
   await waitForControl(page);

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import {
-  CHART_ROWS,
+  PRINTED_ROWS,
   CHART_UP_VALUES,
   formatCellCode,
   getChartCell,
@@ -23,7 +23,7 @@ const fileSchema = z.object({
 export type ChartAnswer = Record<ChartSection, Record<string, string>>;
 
 function formatSection(chart: StrategyChart, section: ChartSection): Record<string, string> {
-  const entries = CHART_ROWS[section].map((row) => {
+  const entries = PRINTED_ROWS[section].map((row) => {
     const cells = CHART_UP_VALUES.map((upValue) => getChartCell(chart, { section, row, upValue }));
     const rowName = section === 'pairs' ? PAIR_ROW_NAMES[row - 1] : row;
     return [rowName, cells.map(formatCellCode).join(' ')];

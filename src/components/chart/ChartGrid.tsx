@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
-import { CHART_ROWS, CHART_UP_VALUES } from '@/engine/blackjack/chart';
+import { PRINTED_ROWS, CHART_UP_VALUES } from '@/engine/blackjack/chart';
 import type { CellAddress, ChartSection } from '@/engine/blackjack/chartCell';
 import { describeCell, formatCardValue } from '@/engine/text/blackjackLabels';
 import { FONT_FAMILY } from '@/theme/fonts';
@@ -69,7 +69,7 @@ export function ChartGrid({ section, getCellAppearance, onPressCell }: ChartGrid
           </Text>
         ))}
       </View>
-      {CHART_ROWS[section].map((row) => (
+      {PRINTED_ROWS[section].map((row) => (
         <View key={row} style={styles.row}>
           <Text
             aria-hidden

@@ -6,8 +6,8 @@ import type { BlackjackRules } from './rules';
 /** The up cards in the order in which a chart prints them; 1 is the ace. */
 export const CHART_UP_VALUES: readonly number[] = [2, 3, 4, 5, 6, 7, 8, 9, 10, 1];
 
-/** The rows that a chart prints. It also has cells for hard 4, soft 12 and both 21s. */
-export const CHART_ROWS: Readonly<Record<ChartSection, readonly number[]>> = {
+/** A chart also has cells for hard 4, soft 12 and both 21s. */
+export const PRINTED_ROWS: Readonly<Record<ChartSection, readonly number[]>> = {
   hard: [5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 15, 16, 17, 18, 19, 20],
   soft: [13, 14, 15, 16, 17, 18, 19, 20],
   pairs: CHART_UP_VALUES,

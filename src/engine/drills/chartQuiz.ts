@@ -1,5 +1,5 @@
 import type { Action, Situation } from '../blackjack/actions';
-import { CHART_ROWS, CHART_UP_VALUES } from '../blackjack/chart';
+import { PRINTED_ROWS, CHART_UP_VALUES } from '../blackjack/chart';
 import {
   CHART_SECTIONS,
   formatCellKey,
@@ -28,7 +28,7 @@ const MISS_ODDS = 6;
 
 export type HandFilter = ChartSection | 'all';
 
-function listCells(section: ChartSection, rows = CHART_ROWS[section]): CellAddress[] {
+function listCells(section: ChartSection, rows = PRINTED_ROWS[section]): CellAddress[] {
   return rows.flatMap((row) => CHART_UP_VALUES.map((upValue) => ({ section, row, upValue })));
 }
 

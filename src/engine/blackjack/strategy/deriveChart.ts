@@ -1,6 +1,6 @@
 import type { Task } from '../../tasks/task';
 import { ACTIONS, type Action, type Situation } from '../actions';
-import { CHART_ROWS, getCellAction, type ChartCell, type StrategyChart } from '../chart';
+import { PRINTED_ROWS, getCellAction, type ChartCell, type StrategyChart } from '../chart';
 import {
   CHART_SECTIONS,
   formatCellKey,
@@ -115,7 +115,7 @@ export function* deriveChart(
   sections: readonly ChartSection[] = CHART_SECTIONS,
 ): Task<StrategyChart> {
   const rows = sections.flatMap((section) =>
-    [...CHART_ROWS[section], ...UNPRINTED_ROWS[section]].map((row) => ({ section, row })),
+    [...PRINTED_ROWS[section], ...UNPRINTED_ROWS[section]].map((row) => ({ section, row })),
   );
   const derivedCells = yield* mapColumns(cache, rows, (column, { section, row }) =>
     deriveCell(column, section, row),

@@ -8,7 +8,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsShortWindow } from '@/hooks/useIsTallWindow';
 
 import { HandSlots } from './HandSlots';
-import { getLoggerPrompt, type LoggerStatus } from './loggerPrompt';
+import { getLoggerPrompt } from './loggerPrompt';
 import { useLogger } from './loggerState';
 import { RecentCards } from './RecentCards';
 

@@ -10,6 +10,7 @@ import { MOTION, SPACE } from '@/theme/metrics';
 
 import { GlyphButton } from './GlyphButton';
 import { Overlay } from './Overlay';
+import { SCROLL_TAB_INDEX } from './scrollFocus';
 import { TitleText } from './Typography';
 
 interface BottomSheetProps {
@@ -78,8 +79,8 @@ function SheetFrame({ title, isOpen, children, footer, onClose }: BottomSheetPro
               gap="$md"
               paddingHorizontal="$gutter"
               paddingBottom="$lg"
-              tabIndex={0}
-              outlineWidth={0}
+              tabIndex={SCROLL_TAB_INDEX}
+              outlineOffset={-2}
             >
               {children}
             </YStack>

@@ -7,7 +7,9 @@ import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { SPACE } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
+import { ScreenFocusBoundary } from './ScreenFocusBoundary';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { SCROLL_TAB_INDEX } from './scrollFocus';
 
 interface ScreenProps extends ScreenHeaderProps {
   readonly children: ReactNode;
@@ -30,39 +32,41 @@ export function Screen({
   useDoubleTapGuard();
 
   return (
-    // Android draws edge to edge, so it needs the keyboard padding as iOS does.
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <YStack
-        flex={1}
-        width="100%"
-        maxWidth="$column"
-        paddingTop={insets.top}
-        paddingBottom={isTab ? 0 : insets.bottom}
-      >
-        <ScreenHeader {...header} />
-        {isScrollable ? (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={isDense ? styles.denseContent : styles.content}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <YStack flex={1}>{children}</YStack>
-        )}
-        {footer && (
-          <YStack
-            gap="$sm"
-            paddingHorizontal={isDense ? '$md' : '$gutter'}
-            paddingVertical={isDense ? '$sm' : '$md'}
-          >
-            {footer}
-          </YStack>
-        )}
-      </YStack>
-    </KeyboardAvoidingView>
+    <ScreenFocusBoundary>
+      {/* Android draws edge to edge, so it needs the keyboard padding as iOS does. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.page}>
+        <YStack
+          flex={1}
+          width="100%"
+          maxWidth="$column"
+          paddingTop={insets.top}
+          paddingBottom={isTab ? 0 : insets.bottom}
+        >
+          <ScreenHeader {...header} />
+          {isScrollable ? (
+            <ScrollView
+              ref={scrollRef}
+              tabIndex={SCROLL_TAB_INDEX}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={isDense ? styles.denseContent : styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <YStack flex={1}>{children}</YStack>
+          )}
+          {footer && (
+            <YStack
+              gap="$sm"
+              paddingHorizontal={isDense ? '$md' : '$gutter'}
+              paddingVertical={isDense ? '$sm' : '$md'}
+            >
+              {footer}
+            </YStack>
+          )}
+        </YStack>
+      </KeyboardAvoidingView>
+    </ScreenFocusBoundary>
   );
 }
 

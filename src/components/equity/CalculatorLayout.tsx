@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
+import { SCROLL_TAB_INDEX } from '@/components/common/scrollFocus';
 import { ToolButton } from '@/components/common/ToolButton';
 import { useKeyPress } from '@/hooks/useKeyPress';
 import { SPACE } from '@/theme/metrics';
@@ -47,7 +48,11 @@ export function CalculatorLayout({
 
   return (
     <>
-      <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollRef}
+        tabIndex={SCROLL_TAB_INDEX}
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
       <YStack

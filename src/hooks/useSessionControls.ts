@@ -32,7 +32,7 @@ export function useSessionControls(): SessionControls {
       title: 'This session is full',
       message:
         `A session holds ${formatInteger(SESSION_LIMITS.stepCount)} cards and plays, and ` +
-        `${SESSION_LIMITS.holdemHandCount} saved Hold'em hands. End this one to keep it, then start another.`,
+        `${SESSION_LIMITS.holdemHandCount} saved Hold’em hands. End this one to keep it, then start another.`,
       choices: [{ label: 'End session', variant: 'primary', onPress: endSession }],
       cancelLabel: 'Not now',
     });

@@ -17,7 +17,7 @@ const EXPECTED_ROWS = [
   ['Pairs count', 40, 0, 3, 2, 0],
   ['Count a deck', 39, 0, 4, 3, 0],
   ['Equity study', 0, 1, 0, 0, 0],
-  ["Hold'em practice", 2, 1, 0, 0, 0],
+  ['Hold’em practice', 2, 1, 0, 0, 0],
   ['Café ♠ 🃏', 19, 5, 4, 2, 0.83],
 ];
 const SESSION_FILE_NAMES = ['session-table', 'session-equity', 'session-drill'];

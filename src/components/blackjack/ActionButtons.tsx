@@ -80,11 +80,11 @@ const styles = StyleSheet.create({
   row: { flexWrap: 'wrap' },
   button: {
     flexGrow: 1,
-    minWidth: SIZE.button,
+    minWidth: SIZE.touch,
     minHeight: SIZE.touch,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 2,
+    paddingHorizontal: 4,
     borderRadius: RADIUS.md,
     borderWidth: 1,
   },

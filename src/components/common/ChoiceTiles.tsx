@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
-import { RADIUS, SIZE, SPACE } from '@/theme/metrics';
+import { RADIUS, SIZE } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
 import { Touchable } from './Touchable';
 import { CaptionText, StrongText } from './Typography';
+
+/** Tiles share this much of a row equally. A longer label widens its tile, and the row can wrap. */
+const EQUAL_WIDTH_PERCENT = 75;
 
 export interface TileOption<Value> {
   readonly value: Value;
@@ -18,8 +21,6 @@ interface ChoiceTilesProps<Value> {
   readonly label: string;
   /** The label is spoken but not shown. */
   readonly isLabelHidden?: boolean;
-  /** Tiles take the width of their labels and wrap onto further rows. */
-  readonly isWrapping?: boolean;
   readonly options: readonly TileOption<Value>[];
   readonly value: Value;
   onChange(value: Value): void;
@@ -34,7 +35,6 @@ export function listTileOptions<Value extends string>(
 export function ChoiceTiles<Value>({
   label,
   isLabelHidden,
-  isWrapping,
   options,
   value,
   onChange,
@@ -42,12 +42,7 @@ export function ChoiceTiles<Value>({
   return (
     <YStack gap="$xs">
       {!isLabelHidden && <CaptionText>{label}</CaptionText>}
-      <XStack
-        role="radiogroup"
-        aria-label={label}
-        gap="$sm"
-        flexWrap={isWrapping ? 'wrap' : 'nowrap'}
-      >
+      <XStack role="radiogroup" aria-label={label} gap="$sm" flexWrap="wrap">
         {options.map((option) => (
           <Touchable
             key={option.label}
@@ -58,7 +53,8 @@ export function ChoiceTiles<Value>({
             onPress={() => onChange(option.value)}
             style={[
               tileStyles.tile,
-              isWrapping ? styles.wrappingTile : styles.equalTile,
+              styles.rowTile,
+              { minWidth: `${EQUAL_WIDTH_PERCENT / options.length}%` },
               option.value === value && tileStyles.selected,
             ]}
           >
@@ -89,6 +85,5 @@ export const tileStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  equalTile: { flex: 1, alignItems: 'center', paddingHorizontal: SPACE.xs },
-  wrappingTile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: SPACE.sm },
+  rowTile: { flexGrow: 1, maxWidth: '100%', alignItems: 'center', paddingHorizontal: 6 },
 });

@@ -17,6 +17,7 @@ export const FigureStrip = styled(XStack, {
   borderColor: '$border',
   backgroundColor: '$sheet',
   flexWrap: 'wrap',
+  paddingHorizontal: '$xs',
 });
 
 interface FigureProps {
@@ -71,11 +72,11 @@ export function LabelledFigure({
 const styles = StyleSheet.create({
   figure: {
     flexGrow: 1,
-    minWidth: 64,
+    minWidth: 56,
     alignItems: 'center',
     paddingTop: SPACE.sm,
     paddingBottom: SPACE.xs,
-    paddingHorizontal: 2,
+    paddingHorizontal: 3,
   },
   hiddenValue: { height: LINE_HEIGHT.xl, justifyContent: 'center' },
 });

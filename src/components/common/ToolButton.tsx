@@ -14,7 +14,7 @@ interface ToolButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
   readonly isHighlighted?: boolean;
 }
 
-/** An icon above its label. It shares the width of a row equally with its siblings. */
+/** An icon above its label. It shares the width of a row with its siblings. */
 export function ToolButton({ glyph, label, isHighlighted, ...props }: ToolButtonProps): ReactNode {
   return (
     <Touchable
@@ -32,7 +32,8 @@ export function ToolButton({ glyph, label, isHighlighted, ...props }: ToolButton
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: SIZE.touch,
     minHeight: SIZE.touch,
     alignItems: 'center',
     justifyContent: 'center',

@@ -56,7 +56,7 @@ export const DRILL_CATALOG: Readonly<Record<DrillKind, DrillDescription>> = {
   equityguess: {
     glyph: 'percent',
     pictureCardCodes: 'AhKh',
-    purpose: "Size up a Hold'em hand",
+    purpose: 'Size up a Hold’em hand',
     instructions:
       'Guess your share of the pot if both hands go to the river. Within 5 points counts as right.',
   },

@@ -12,10 +12,7 @@ import {
   type EquityMethod,
 } from '@/engine/holdem/methods';
 import { formatInteger } from '@/engine/text/numbers';
-import { useFontScale } from '@/hooks/useFontScale';
 import { useCalculator } from '@/hooks/useStores';
-
-const MIN_TILES_WIDTH = 210;
 
 interface MethodRowProps {
   readonly input: EquityInput;
@@ -26,11 +23,10 @@ interface MethodRowProps {
 export function MethodRow({ input, method }: MethodRowProps): ReactNode {
   const editHoldem = useCalculator((state) => state.editHoldem);
   const setOptions = useCalculator((state) => state.setOptions);
-  const fontScale = useFontScale();
   const offeredMethods = listOfferedMethods(input);
 
   return (
-    <XStack gap="$sm" flexWrap="wrap">
+    <XStack gap="$sm" alignItems="flex-start">
       {input.seats.length < MAX_SEATS && (
         <Button
           label="Seat"
@@ -40,7 +36,7 @@ export function MethodRow({ input, method }: MethodRowProps): ReactNode {
           onPress={() => editHoldem(addSeat)}
         />
       )}
-      <View flexGrow={1} flexShrink={1} flexBasis={MIN_TILES_WIDTH * fontScale}>
+      <View flex={1}>
         <ChoiceTiles
           label="Iterations"
           isLabelHidden

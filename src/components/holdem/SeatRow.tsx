@@ -13,7 +13,6 @@ import { MIN_SEATS } from '@/engine/holdem/equity';
 import type { SeatPercentages } from '@/engine/holdem/rounding';
 import { describeSeat, formatSeatName } from '@/engine/text/holdemLabels';
 import { formatQuantity } from '@/engine/text/numbers';
-import { useFontScale } from '@/hooks/useFontScale';
 import { useCalculator } from '@/hooks/useStores';
 import { RADIUS, SIZE, SPACE } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
@@ -37,7 +36,6 @@ export function SeatRow({
 }: SeatRowProps): ReactNode {
   const editHoldem = useCalculator((state) => state.editHoldem);
   const canRemove = draft.seats.length > MIN_SEATS;
-  const toolWidth = SIZE.touch * useFontScale() + (canRemove ? 0 : SPACE.md);
   const seat = draft.seats[seatIndex];
   const name = formatSeatName(seatIndex);
   const area = { area: 'seat', seatIndex } as const;
@@ -74,7 +72,7 @@ export function SeatRow({
           </>
         )}
         <SeatEquityBar name={name} percentages={percentages} />
-        <View style={[styles.row, { width: toolWidth, minWidth: SIZE.touch }]}>
+        <View style={!canRemove && styles.lastTool}>
           <ToolButton
             glyph={isRange ? 'copy' : 'grid'}
             label={isRange ? 'Cards' : 'Range'}
@@ -112,6 +110,7 @@ const styles = StyleSheet.create({
   },
   invalid: { borderColor: palette.negative },
   row: { flexDirection: 'row', alignItems: 'center' },
+  lastTool: { paddingHorizontal: 6 },
   range: {
     width: 2 * SIZE.touch,
     flexDirection: 'row',

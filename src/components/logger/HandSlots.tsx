@@ -12,7 +12,7 @@ import { getCurrentHandIndex } from '@/engine/session/playerHands';
 import type { CardRecipient } from '@/engine/session/step';
 import { describeHandTotal } from '@/engine/text/blackjackLabels';
 import { describeCard } from '@/engine/text/cardLabels';
-import { useIsShortWindow, useIsTallWindow } from '@/hooks/useIsTallWindow';
+import { useIsShortWindow, useIsTabletWindow, useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
@@ -76,7 +76,8 @@ export function HandSlots({ hand, recipient, onSelectRecipient }: HandSlotsProps
   const { cards } = playerHands[handIndex];
   const owner = playerHands.length > 1 ? `Hand ${handIndex + 1} of ${playerHands.length}` : 'You';
   const awaitsCard = listOpenRecipients(hand).includes('player');
-  const regularWidth = useIsTallWindow() ? 62 : 50;
+  const phoneWidth = useIsTallWindow() ? 62 : 50;
+  const regularWidth = useIsTabletWindow() ? 100 : phoneWidth;
   const isShort = useIsShortWindow();
   const cardWidth = isShort ? 30 : regularWidth;
   // A longer hand shrinks to about the width of two cards, and then wraps.

@@ -26,7 +26,9 @@ export function PresetPanel({ preset, isDefault }: PresetPanelProps): ReactNode 
     showDialog({
       title: 'Delete this preset?',
       message: `Sessions that used “${preset.name}” keep their own copy of its rules.`,
-      choices: [{ label: 'Delete', variant: 'danger', onPress: () => deletePreset(preset.id) }],
+      choices: [
+        { label: 'Delete preset', variant: 'danger', onPress: () => deletePreset(preset.id) },
+      ],
     });
   }
 

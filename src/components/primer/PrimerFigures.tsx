@@ -53,7 +53,9 @@ export function RunningCountFigure(): ReactNode {
           </YStack>
         ))}
       </XStack>
-      <LabelText color="$secondary">The count after each card</LabelText>
+      <LabelText color="$secondary" textAlign="center" paddingHorizontal="$md">
+        The count after each card
+      </LabelText>
     </>
   );
 }

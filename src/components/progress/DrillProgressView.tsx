@@ -65,7 +65,6 @@ export function DrillProgressView({
         <ChoiceTiles
           label="Drill"
           isLabelHidden
-          isWrapping
           options={playedKinds.map((value) => ({ value, label: DRILL_NAMES[value] }))}
           value={kind}
           onChange={setSelectedKind}

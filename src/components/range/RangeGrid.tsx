@@ -130,6 +130,6 @@ export function RangeGrid({ range, variant, onEdit }: RangeGridProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  grid: { flex: 1, minHeight: GRID_SIZE * 16, maxHeight: SIZE.column, gap: 1 },
+  grid: { flex: 1, minHeight: GRID_SIZE * 13, maxHeight: SIZE.column, gap: 1 },
   row: { flex: 1, flexDirection: 'row', gap: 1 },
 });

@@ -38,7 +38,7 @@ function RangePicker({ seatIndex }: RangePickerProps): ReactNode {
     editRange,
   );
   useDiscardConfirmation(!isValid);
-  const unblockedCount = range.length === 0 ? 0 : countSeatCombos(input)[seatIndex];
+  const liveComboCount = range.length === 0 ? 0 : countSeatCombos(input)[seatIndex];
 
   const handleEdit: RangeEditor = (edit, group) => {
     Keyboard.dismiss();
@@ -89,7 +89,11 @@ function RangePicker({ seatIndex }: RangePickerProps): ReactNode {
             color="goldBright"
           />
           <LabelledFigure label="Combos" value={formatInteger(countRangeCombos(range, variant))} />
-          <LabelledFigure label="Unblocked" value={formatInteger(unblockedCount)} />
+          <LabelledFigure
+            label="Live"
+            spokenLabel="Live combos"
+            value={formatInteger(liveComboCount)}
+          />
         </FigureStrip>
         <RangeGrid range={range} variant={variant} onEdit={handleEdit} />
         <TopPercentSlider range={range} variant={variant} onEdit={handleEdit} />

@@ -30,7 +30,9 @@ function NamedRangeRow({ range, onChoose }: RangeChoiceProps & { range: NamedRan
     showDialog({
       title: 'Delete this range?',
       message: `“${range.name}” will be removed. Saved hands that use it stay as they are.`,
-      choices: [{ label: 'Delete', variant: 'danger', onPress: () => void deleteRange(range.id) }],
+      choices: [
+        { label: 'Delete range', variant: 'danger', onPress: () => void deleteRange(range.id) },
+      ],
     });
   }
 

@@ -57,14 +57,14 @@ export function TimelineRow({
     case 'holdemHand':
       return (
         <Panel
-          heading={`Hold'em hand ${entry.handNumber}`}
+          heading={`Hold’em hand ${entry.handNumber}`}
           gap={0}
           paddingTop="$xs"
           paddingRight="$xs"
           accessory={
             <GlyphButton
               glyph="trash-2"
-              label={`Delete Hold'em hand ${entry.handNumber}`}
+              label={`Delete Hold’em hand ${entry.handNumber}`}
               color="muted"
               isPlain
               onPress={() => onDeleteHand(entry.stepIndex)}

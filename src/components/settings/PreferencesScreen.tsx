@@ -72,7 +72,7 @@ function TrainingPanel(): ReactNode {
           label="Seconds per card"
           value={drillSpeed}
           range={DRILL_SPEED_RANGE}
-          formatValue={(seconds) => `${formatPace(seconds)} per card`}
+          formatValue={(seconds) => `${formatPace(seconds)} a card`}
           onChange={(value) => updateSettings({ drillSpeed: value })}
         />
       </YStack>

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { YStack } from 'tamagui';
 
 import { Button } from '@/components/common/Button';
@@ -39,6 +40,7 @@ function ChoiceButton({ choice }: { readonly choice: DialogChoice }): ReactNode 
 export function DialogPresenter(): ReactNode {
   const dialog = useOverlays((state) => state.dialog);
   const closeDialog = useOverlays((state) => state.closeDialog);
+  const insets = useSafeAreaInsets();
   if (!dialog) return null;
 
   return (
@@ -47,6 +49,8 @@ export function DialogPresenter(): ReactNode {
         <Panel
           width="100%"
           maxWidth={400}
+          marginTop={insets.top}
+          marginBottom={insets.bottom}
           padding="$gutter"
           borderColor="$goldBorder"
           backgroundColor="$sheet"
@@ -71,7 +75,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.gutter,
-    paddingVertical: SPACE.xxxl,
+    padding: SPACE.gutter,
   },
 });

@@ -92,7 +92,7 @@ export function getActionHint(request: TableRequest, evaluation: BlackjackEvalua
   );
   const detail =
     bestLabel === chartLabel
-      ? 'This play will not count toward accuracy'
+      ? 'This play will not count towards accuracy'
       : `On this shoe, ${bestLabel.toLowerCase()} beats the chart`;
   return { ...HINT_STYLE, title: `Hint: ${chartLabel}`, detail };
 }

@@ -48,7 +48,7 @@ export function getSessionTitle(session: Session): string {
   if (session.drill) return DRILL_NAMES[session.drill.kind];
   if (session.table) return 'Practice table';
   if (session.type === 'equity') return 'Equity study';
-  return session.presetSnapshot.game === 'holdem' ? "Hold'em practice" : 'Blackjack practice';
+  return session.presetSnapshot.game === 'holdem' ? 'Hold’em practice' : 'Blackjack practice';
 }
 
 /** True for a hand that lowers accuracy. */

@@ -5,7 +5,7 @@ import { formatQuantity } from './numbers';
 
 export const GAME_LABELS: Readonly<Record<Game, string>> = {
   blackjack: 'Blackjack',
-  holdem: "Hold'em",
+  holdem: 'Hold’em',
 };
 
 export const VARIANT_LABELS: Readonly<Record<DeckVariant, string>> = {

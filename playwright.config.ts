@@ -16,6 +16,7 @@ export default defineConfig({
     baseURL,
     viewport: { width: 360, height: 640 },
     hasTouch: true,
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     launchOptions: getChromiumLaunchOptions(),
   },

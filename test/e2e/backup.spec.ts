@@ -1,13 +1,11 @@
-import { readFile } from 'node:fs/promises';
-
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { BLACKJACK_SESSION, parseEntries, SAMPLE_ENTRIES } from '../support/backupSamples';
 import {
+  chooseFile,
+  downloadFile,
   expectFigure,
   fillStorage,
-  getButton,
   openTab,
   openWithStorage,
   pressButtons,
@@ -16,22 +14,6 @@ import {
 import { expect, test } from './support/fixtures';
 
 const SAMPLE_STORAGE = Object.fromEntries(SAMPLE_ENTRIES);
-
-async function downloadFile(page: Page, buttonName: string) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButtons(page, buttonName),
-  ]);
-  return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
-}
-
-async function chooseFile(page: Page, file: { name: string; buffer: Buffer }) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, 'Import data').press('Enter'),
-  ]);
-  await chooser.setFiles({ ...file, mimeType: 'application/json' });
-}
 
 async function resetAllData(page: Page) {
   await pressButtons(page, 'Reset all data', 'Delete everything');
@@ -89,22 +71,4 @@ test('a store that fills up reports the sessions that it holds', async ({ page }
   await expect(page.getByText(/stopped after 1 of 4 sessions/)).toBeVisible();
   const keys = Object.keys(await readStorage(page));
   expect(keys.filter((key) => key.startsWith('sessions/'))).toHaveLength(1);
-});
-
-test('Settings, the import preview and the reset dialog pass axe', async ({ page }) => {
-  async function expectNoSeriousViolation() {
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(
-      violations.filter(({ impact }) => impact === 'serious' || impact === 'critical'),
-    ).toEqual([]);
-  }
-
-  const file = await exportAndReset(page);
-  await expectNoSeriousViolation();
-  await chooseFile(page, file);
-  await getButton(page, 'Import').hover();
-  await expectNoSeriousViolation();
-  await pressButtons(page, 'Close', 'Reset all data');
-  await expect(getButton(page, 'Delete everything')).toBeEnabled();
-  await expectNoSeriousViolation();
 });

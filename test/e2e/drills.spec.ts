@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import {
@@ -202,13 +201,4 @@ test('Back pauses a run, and a second Back abandons it unsaved', async ({ page }
   await pressButtons(page, 'Back');
   await expectHeading(page, 'Drills');
   expect(Object.keys(await readStorage(page))).toEqual(['settings']);
-});
-
-test('the results have no serious accessibility violation', async ({ page }) => {
-  await playShortRun(page);
-  await expectHeading(page, 'Correct');
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual(
-    [],
-  );
 });

@@ -67,7 +67,7 @@ test.describe("Hold'em session", () => {
   test.beforeEach(async ({ page }) => {
     await page.goto('/');
     await pressButtons(page, 'New session');
-    await chooseOption(page, "Hold'em");
+    await chooseOption(page, 'Hold’em');
     await pressButtons(page, 'Start session', 'Ace of spades', 'King of diamonds', 'King of clubs');
     await pressButtons(page, 'Calculator');
     await typeDeal(page, { 'Seat 1': 'AsAh', 'Seat 2': 'KsKh', Board: '2c 7d 9h Js' });
@@ -113,6 +113,15 @@ test.describe("a Hold'em hand in a blackjack session", () => {
     await page.goto('/logger');
     await pressButtons(page, 'Undo');
     await expect(page.getByText('Undo the saved hand?')).toBeVisible();
+  });
+
+  test('the Logger does not return to a finished blackjack hand', async ({ page }) => {
+    await startSession(page);
+    await logHand(page, '10 9 6', 'Stand');
+    await logCards(page, '5');
+    await saveHandToCurrentSession(page);
+    await page.goto('/logger');
+    await expect(page.getByRole('group', { name: 'Latest cards' })).toBeVisible();
   });
 
   test('the practice table plays on after a hand is saved in mid-round', async ({ page }) => {

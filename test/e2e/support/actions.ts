@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { expect, type Locator, type Page } from '@playwright/test';
 
 export function getButton(scope: Page | Locator, name: string) {
@@ -70,4 +72,20 @@ export async function fillStorage(page: Page) {
       }
     }
   });
+}
+
+export async function downloadFile(page: Page, buttonName: string) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButtons(page, buttonName),
+  ]);
+  return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
+}
+
+export async function chooseFile(page: Page, file: { name: string; buffer: Buffer }) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, 'Import data').press('Enter'),
+  ]);
+  await chooser.setFiles({ ...file, mimeType: 'application/json' });
 }

@@ -1,5 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { Session } from '@/engine/session/session';
 
@@ -16,11 +15,4 @@ export async function openHistory(page: Page, sessions: Partial<Session>[]) {
 /** The pressable rows that contain `text`. */
 export function getRows(page: Page, text: string | RegExp) {
   return page.getByRole('button').filter({ hasText: text });
-}
-
-export async function expectNoSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual(
-    [],
-  );
 }

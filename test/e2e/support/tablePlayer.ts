@@ -6,6 +6,9 @@ import { getButton, openWithStorage } from './actions';
 
 type ChartRows = Record<string, string>;
 
+/** One spot gets 3,4 v 6, then a 4. The dealer then busts. */
+export const LOW_HAND_SEED = 24;
+
 const ACTION_LABELS: Record<string, string> = { H: 'Hit', S: 'Stand', D: 'Double', P: 'Split' };
 const ENABLED_CONTROL_SELECTOR = ['Deal', 'Shuffle', 'Enter count', 'Stand', 'No insurance']
   .map((label) => `[role="button"][aria-label="${label}"]:not([aria-disabled="true"])`)

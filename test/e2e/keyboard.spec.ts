@@ -124,13 +124,13 @@ test.describe('focus', () => {
   test('moves into a screen that opens', async ({ page }) => {
     await page.goto('/');
     await activateControls(page, 'New session');
-    await expect(page.locator(':focus')).toHaveText(/^.?Session setup/);
+    await expect(page.locator(':focus + *')).toHaveText(/^.?Session setup/);
   });
 
   test('moves into a screen that a dialog opens', async ({ page }) => {
     await startSession(page);
     await activateControls(page, 'Back', 'New session', 'Start session', 'Resume it');
-    await expect(page.locator(':focus')).toHaveText(/^.?Card Logger/);
+    await expect(page.locator(':focus + *')).toHaveText(/^.?Card Logger/);
   });
 
   test('returns to the button that opened a screen', async ({ page }) => {

@@ -2,7 +2,8 @@ import { useIsFocused } from 'expo-router';
 import { Fragment, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-const ROOT_STYLE = { display: 'flex', flex: 1, minHeight: 0, outline: 'none' } as const;
+const ROOT_STYLE = { display: 'flex', flex: 1, minHeight: 0 } as const;
+const START_STYLE = { outline: 'none' } as const;
 
 function isFocusLost(): boolean {
   const { activeElement, body } = document;
@@ -12,14 +13,14 @@ function isFocusLost(): boolean {
 /** The web navigators leave hidden tabs in the tab order, and move no focus between screens. */
 function WebFocusBoundary({ children }: PropsWithChildren): ReactNode {
   const isShown = useIsFocused();
-  const rootRef = useRef<HTMLDivElement>(null);
+  const startRef = useRef<HTMLDivElement>(null);
   const lastFocusedRef = useRef<HTMLElement>(null);
 
   useEffect(() => {
     if (!isShown) return undefined;
     // By the next frame, a dialog that led to this screen has uncovered it.
     const frameId = requestAnimationFrame(() => {
-      for (const target of [lastFocusedRef.current, rootRef.current]) {
+      for (const target of [lastFocusedRef.current, startRef.current]) {
         if (isFocusLost()) target?.focus({ preventScroll: true });
       }
     });
@@ -28,12 +29,12 @@ function WebFocusBoundary({ children }: PropsWithChildren): ReactNode {
 
   return (
     <div
-      ref={rootRef}
-      tabIndex={-1}
       inert={!isShown}
       style={ROOT_STYLE}
       onFocus={(event) => (lastFocusedRef.current = event.target)}
     >
+      {/* Not an ancestor of the controls: React Native Web ends a drag when an ancestor blurs. */}
+      <div ref={startRef} tabIndex={-1} style={START_STYLE} />
       {children}
     </div>
   );

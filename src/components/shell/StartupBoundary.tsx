@@ -1,17 +1,22 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useStore } from 'zustand';
 
-import { GLYPH_FONT_ASSETS } from '@/components/common/Glyph';
 import { Screen } from '@/components/common/Screen';
 import { BusyMessage } from '@/components/common/StatusMessage';
 import { ResetAllDataContext } from '@/hooks/useResetAllData';
 import { useServices } from '@/hooks/useServices';
 import { StoresContext } from '@/hooks/useStores';
 import { createLifecycleStore } from '@/stores/lifecycleStore';
-import { FONT_ASSETS } from '@/theme/fonts';
 
+import { ALL_FONT_ASSETS } from './fontAssets';
 import { WaitingTabScreen } from './WaitingTabScreen';
 
 void SplashScreen.preventAutoHideAsync();
@@ -19,12 +24,13 @@ void SplashScreen.preventAutoHideAsync();
 /** Holds the splash screen until the fonts and the stores are ready. New stores remount `children`. */
 export function StartupBoundary({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
-  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...GLYPH_FONT_ASSETS });
+  const [areFontsLoaded, fontError] = useFonts(ALL_FONT_ASSETS);
   const [lifecycle] = useState(() => createLifecycleStore(services));
   const { phase, startLifecycle, takeOverLock, resetAllData } = useStore(lifecycle);
   const canRender = phase.name !== 'starting' && (areFontsLoaded || fontError !== null);
 
-  useEffect(() => startLifecycle(), [startLifecycle]);
+  // A layout effect, so that storage is read while the router's own effects run.
+  useLayoutEffect(() => startLifecycle(), [startLifecycle]);
 
   useEffect(() => {
     if (canRender) SplashScreen.hide();

@@ -134,6 +134,15 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test.each(['indexplays', 'truecount'])(
+  'the figures of the %s drill do not stretch their strip',
+  async (kind) => {
+    await renderApp(`/drill/${kind}`);
+    await pressButtons('Start');
+    expect(screen.getByLabelText(/^(True|Running) count: /)).not.toHaveStyle({ flexGrow: 1 });
+  },
+);
+
 test('an unknown kind shows "Drill not found"', async () => {
   await renderApp('/drill/roulette');
   expect(screen.getByText('Drill not found')).toBeOnTheScreen();

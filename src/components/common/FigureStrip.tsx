@@ -27,6 +27,11 @@ interface FigureProps {
   /** Null hides the value. */
   readonly value: string | null;
   readonly color?: ColorName;
+  /**
+   * Pass false in a strip that is sized by its content. On a phone, a child with `flexGrow`
+   * stretches such a parent to all the space available.
+   */
+  readonly isFlexible?: boolean;
   readonly onPress?: () => void;
 }
 
@@ -40,9 +45,11 @@ export function LabelledFigure({
   spokenLabel = label,
   value,
   color = 'text',
+  isFlexible = true,
   onPress,
 }: FigureProps): ReactNode {
   const description = `${spokenLabel}: ${value ?? 'hidden'}`;
+  const style = [styles.figure, isFlexible && styles.flexible];
   const content = (
     <>
       <LabelText textAlign="center" letterSpacing={0.3}>
@@ -59,11 +66,11 @@ export function LabelledFigure({
   );
 
   return onPress ? (
-    <Touchable aria-label={description} onPress={onPress} style={styles.figure}>
+    <Touchable aria-label={description} onPress={onPress} style={style}>
       {content}
     </Touchable>
   ) : (
-    <View accessible role="group" aria-label={description} style={styles.figure}>
+    <View accessible role="group" aria-label={description} style={style}>
       {content}
     </View>
   );
@@ -71,12 +78,12 @@ export function LabelledFigure({
 
 const styles = StyleSheet.create({
   figure: {
-    flexGrow: 1,
     minWidth: 56,
     alignItems: 'center',
     paddingTop: SPACE.sm,
     paddingBottom: SPACE.xs,
     paddingHorizontal: 3,
   },
+  flexible: { flexGrow: 1 },
   hiddenValue: { height: LINE_HEIGHT.xl, justifyContent: 'center' },
 });

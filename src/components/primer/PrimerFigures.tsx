@@ -70,9 +70,9 @@ export function TrueCountFigure(): ReactNode {
         hasDeckMarks
       />
       <FigureStrip flexDirection="column" flexWrap="nowrap" paddingHorizontal="$sm">
-        <LabelledFigure label="Running" value="+6" color="positive" />
-        <LabelledFigure label="Decks left" value="÷ 2" />
-        <LabelledFigure label="True count" value="= +3" color="goldBright" />
+        <LabelledFigure label="Running" value="+6" color="positive" isFlexible={false} />
+        <LabelledFigure label="Decks left" value="÷ 2" isFlexible={false} />
+        <LabelledFigure label="True count" value="= +3" color="goldBright" isFlexible={false} />
       </FigureStrip>
     </XStack>
   );
@@ -93,6 +93,7 @@ export function EvFigure(): ReactNode {
               label={CHOICE_LABELS[action]}
               value={ev === undefined ? '…' : formatWithSign(ev, 2)}
               color={getSignColor(ev ?? 0)}
+              isFlexible={false}
             />
           );
         })}

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { XStack } from 'tamagui';
 
 import { ActionButtons } from '@/components/blackjack/ActionButtons';
-import { Button } from '@/components/common/Button';
+import { OfferButtons } from '@/components/blackjack/OfferButtons';
 import { ChoiceTiles, listTileOptions } from '@/components/common/ChoiceTiles';
 import { LabelledFigure, FigureStrip, getSignColor } from '@/components/common/FigureStrip';
 import {
@@ -16,7 +15,6 @@ import { createShoePreset } from '@/engine/drills/drillSession';
 import { SIX_DECK_PRESET } from '@/engine/presets/preset';
 import type { RandomSource } from '@/engine/random/random';
 import type { Choice } from '@/engine/session/hand';
-import { CHOICE_LABELS } from '@/engine/text/blackjackLabels';
 import { formatWithSign } from '@/engine/text/numbers';
 
 import { DrillFlow } from '../DrillFlow';
@@ -49,18 +47,7 @@ function DeviationQuizRun({
   }
 
   const controls = isInsurance ? (
-    <XStack gap="$sm">
-      {INSURANCE_CHOICES.map((choice) => (
-        <Button
-          key={choice}
-          label={CHOICE_LABELS[choice]}
-          isCompact
-          isFlexible
-          disabled={answer !== null}
-          onPress={() => submitChoice(choice)}
-        />
-      ))}
-    </XStack>
+    <OfferButtons choices={INSURANCE_CHOICES} disabled={answer !== null} onChoose={submitChoice} />
   ) : (
     <ActionButtons legalActions={answer ? [] : legalActions} onChoose={submitChoice} />
   );
@@ -78,6 +65,7 @@ function DeviationQuizRun({
             label="True count"
             value={formatWithSign(trueCount)}
             color={getSignColor(trueCount)}
+            isFlexible={false}
           />
         </FigureStrip>
       </HandStage>

@@ -69,17 +69,19 @@ function TrayQuizRun({ shoeDecks, trayCount, hasDeckMarks }: TrayQuizRunProps): 
           hasDeckMarks={hasDeckMarks || isEstimated}
         />
         <FigureStrip flexDirection="column" flexWrap="nowrap" paddingHorizontal="$sm">
-          <LabelledFigure label="Decks in all" value={String(shoeDecks)} />
+          <LabelledFigure label="Decks in all" value={String(shoeDecks)} isFlexible={false} />
           <LabelledFigure
             label="Running"
             spokenLabel="Running count"
             value={formatWithSign(runningCount)}
             color={getSignColor(runningCount)}
+            isFlexible={false}
           />
           <LabelledFigure
             label="Decks left"
             value={isEstimated ? formatDeckFraction(decksLeft) : '?'}
             color="goldBright"
+            isFlexible={false}
           />
         </FigureStrip>
       </FeltSurface>

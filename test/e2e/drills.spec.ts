@@ -14,7 +14,6 @@ import {
 } from './support/actions';
 import {
   calculateShownEquity,
-  countCards,
   estimateDecksLeft,
   findChartPlay,
   findIndexPlay,
@@ -23,6 +22,7 @@ import {
 } from './support/drillAnswers';
 import { expect, test } from './support/fixtures';
 import { recordFlashes } from './support/flashRecorder';
+import { sumTags } from './support/publishedStrategy';
 
 async function openDrill(page: Page, name: string) {
   await openWithStorage(page, { settings: JSON.stringify({ drillSpeed: 0.3 }) }, '/drills');
@@ -41,7 +41,7 @@ async function enterNumber(page: Page, value: number) {
 async function playShortRun(page: Page) {
   await openDrill(page, 'Count a deck');
   await chooseOption(page, 'Short');
-  await enterNumber(page, countCards(await watchCards(page)));
+  await enterNumber(page, sumTags(await watchCards(page)));
 }
 
 async function playQuiz(
@@ -60,11 +60,9 @@ async function expectHeading(page: Page, name: string | RegExp) {
   await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 }
 
-test('acceptance check 9: a correct count is shown as correct and appears in History', async ({
-  page,
-}) => {
+test('a correct count is shown as correct and appears in History', async ({ page }) => {
   await openDrill(page, 'Count a deck');
-  await enterNumber(page, countCards(await watchCards(page)));
+  await enterNumber(page, sumTags(await watchCards(page)));
   await expectHeading(page, 'Correct');
   await pressButtons(page, 'Done');
   await openTab(page, 'History');
@@ -76,11 +74,11 @@ test('Pairs count marks the stretch in which the count was lost', async ({ page 
   await page.getByRole('switch', { name: 'Stops along the way' }).click();
   const cardNames = await watchCards(page);
   const firstStretch = page.getByRole('group', { name: `Cards 1–${cardNames.length}` });
-  await enterNumber(page, countCards(cardNames) + 1);
+  await enterNumber(page, sumTags(cardNames) + 1);
   for (let isFinal = false; !isFinal;) {
     cardNames.push(...(await watchCards(page, 'Continue')));
     isFinal = await page.getByText('Final count').isVisible();
-    await enterNumber(page, countCards(cardNames));
+    await enterNumber(page, sumTags(cardNames));
   }
   await expect(firstStretch).toContainText('Count lost here');
   await expect(page.getByText('Count lost here')).toHaveCount(1);
@@ -96,7 +94,7 @@ test('a self-paced run is played by keyboard', async ({ page }) => {
     await dealtCards.waitFor();
     while (await dealtCards.isVisible()) await page.keyboard.press('Space');
   });
-  await page.keyboard.type(`${countCards(flashes.flatMap((flash) => flash.cardNames))}\n`);
+  await page.keyboard.type(`${sumTags(flashes.flatMap((flash) => flash.cardNames))}\n`);
   await expectHeading(page, 'Correct');
 });
 
@@ -163,14 +161,14 @@ test('two correct runs suggest a faster speed, which starts in one tap', async (
   await chooseOption(page, 'Short');
   await pressButtons(page, 'Increase time on screen');
   for (const buttonName of ['Start', 'Go again', 'Try 0.3 s']) {
-    await enterNumber(page, countCards(await watchCards(page, buttonName)));
+    await enterNumber(page, sumTags(await watchCards(page, buttonName)));
   }
   await expectFigure(page, 'Speed', '0.3 s');
 });
 
 test('the tab shows the last and best result after a restart', async ({ page }) => {
   await playShortRun(page);
-  await enterNumber(page, countCards(await watchCards(page, 'Go again')) + 1);
+  await enterNumber(page, sumTags(await watchCards(page, 'Go again')) + 1);
   await expectHeading(page, 'Wrong');
   await page.goto('/drills');
   await expect(page.getByRole('button', { name: 'Count a deck' })).toContainText(

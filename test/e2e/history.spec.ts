@@ -11,7 +11,9 @@ import {
   playHands,
 } from '../support/historyBuilders';
 import {
+  chooseFile,
   chooseOption,
+  downloadFile,
   expectFigure,
   fillStorage,
   getButton,
@@ -247,20 +249,13 @@ test.describe('storage', () => {
     const expectedRowTexts = await getSessionRows(page).allTextContents();
 
     await openTab(page, 'Settings');
-    const [download] = await Promise.all([
-      page.waitForEvent('download'),
-      pressButtons(page, 'Export all data'),
-    ]);
+    const file = await downloadFile(page, 'Export all data');
     await pressButtons(page, 'Close', 'Reset all data', 'Delete everything');
     await expect(page.getByText('All data was removed')).toBeVisible();
     expect(await readStorage(page)).toEqual({});
 
     await openTab(page, 'Settings');
-    const [fileChooser] = await Promise.all([
-      page.waitForEvent('filechooser'),
-      pressButtons(page, 'Import data'),
-    ]);
-    await fileChooser.setFiles(await download.path());
+    await chooseFile(page, file);
     await pressButtons(page, 'Import', 'Done');
     await openTab(page, 'History');
     await expect(getSessionRows(page)).toContainText(expectedRowTexts);

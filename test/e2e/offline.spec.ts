@@ -29,7 +29,7 @@ async function installAndDisconnect(page: Page) {
 }
 
 for (const tour of TOURS) {
-  test(`acceptance check 12: ${tour.name} with the network off`, async ({ page, baseURL }) => {
+  test(`${tour.name} with the network off`, async ({ page, baseURL }) => {
     await writeStorage(page, tour.buildStorage?.() ?? {});
     const requestFaults = recordRequestFaults(page, baseURL);
     await installAndDisconnect(page);

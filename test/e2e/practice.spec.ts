@@ -276,7 +276,7 @@ test('an unreadable record is reported', async ({ page }) => {
   await expect(page.getByRole('alert')).toHaveText('1 record could not be read');
 });
 
-test('a failed write is reported, and the next write makes it good', async ({ page }) => {
+test('a failed write is reported, and the next write stores its card', async ({ page }) => {
   await startSession(page);
   await fillStorage(page);
   await logCards(page, '5');

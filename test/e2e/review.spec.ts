@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
 import { STANDARD_HOLDEM_PRESET } from '@/engine/presets/preset';
@@ -15,6 +13,7 @@ import {
 import { createEmptySession, logCards } from '../support/sessionBuilders';
 import {
   chooseOption,
+  downloadFile,
   expectFigure,
   getButton,
   logHand,
@@ -129,11 +128,8 @@ test('an overlong label is refused, not cut', async ({ page }) => {
 
 test('Export downloads the session as JSON', async ({ page }) => {
   await openReview(page, threeVerdicts);
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButtons(page, 'Export session'),
-  ]);
-  expect(JSON.parse(await readFile(await download.path(), 'utf8'))).toMatchObject({
+  const { buffer } = await downloadFile(page, 'Export session');
+  expect(JSON.parse(buffer.toString())).toMatchObject({
     label: 'Monday',
     hands: [{ correctAction: 'hit' }, { correctAction: 'double' }, { correctAction: 'stand' }],
   });

@@ -16,6 +16,7 @@ import {
   pressButtons,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { sumTags } from './support/publishedStrategy';
 import {
   findChartAction,
   getDrawnCards,
@@ -24,7 +25,6 @@ import {
   openTable,
   readLabels,
   readTurn,
-  sumTags,
   waitForControl,
 } from './support/tablePlayer';
 

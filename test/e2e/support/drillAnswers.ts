@@ -1,29 +1,15 @@
 import type { Page } from '@playwright/test';
 import { cardCode, evaluateCardCodes } from 'phe';
 
-import strategy from '../../fixtures/basic-strategy.json';
 import { getPublishedPlay, PUBLISHED_INDEX_ROWS } from '../../fixtures/publishedIndices';
+import { ACTION_LABELS, SIX_DECK_CHART } from './publishedStrategy';
 
 // Answers are worked out from the screen with published tables and another evaluator, never src/.
-
-const ACTION_NAMES: Record<string, string> = { H: 'Hit', S: 'Stand', D: 'Double', P: 'Split' };
-const SIX_DECK_CHART = strategy.charts.find(
-  ({ variant, decks, h17, das, surrender }) =>
-    variant === 'std52' && decks === 6 && !h17 && das && surrender === 'none',
-)!;
 
 /** Turns "King of spades" into "Ks". */
 export function parseCardName(cardName: string) {
   const [rankName, suitName] = cardName.split(' of ');
   return (rankName === '10' ? 'T' : rankName[0]) + suitName[0];
-}
-
-export function countCards(cardNames: string[]) {
-  const codes = cardNames.map(parseCardName);
-  return (
-    codes.filter((code) => /[2-6]/.test(code)).length -
-    codes.filter((code) => /[TJQKA]/.test(code)).length
-  );
 }
 
 async function readCards(page: Page, groupName: string) {
@@ -51,7 +37,7 @@ export async function findChartPlay(page: Page) {
   const { upRank, ranks, isSoft, isPair, total } = await readHand(page);
   const rows: Record<string, string> = SIX_DECK_CHART[isPair ? 'pairs' : isSoft ? 'soft' : 'hard'];
   const code = rows[isPair ? ranks[0] : total].split(' ')['23456789TA'.indexOf(upRank)];
-  return ACTION_NAMES[code.at(ranks.length === 2 ? 0 : -1)!.toUpperCase()];
+  return ACTION_LABELS[code.at(ranks.length === 2 ? 0 : -1)!.toUpperCase()];
 }
 
 export async function findIndexPlay(page: Page, dealerRule: 's17' | 'h17') {

@@ -1,24 +1,16 @@
 import type { Locator, Page } from '@playwright/test';
 
-import strategy from '../../fixtures/basic-strategy.json';
 import { buildStorageEntries, type TableGame } from '../../support/tableBuilders';
 import { getButton, openWithStorage } from './actions';
-
-type ChartRows = Record<string, string>;
+import { ACTION_LABELS, SIX_DECK_CHART, type ChartRows } from './publishedStrategy';
 
 /** One spot gets 3,4 v 6, then a 4. The dealer then busts. */
 export const LOW_HAND_SEED = 24;
 
-const ACTION_LABELS: Record<string, string> = { H: 'Hit', S: 'Stand', D: 'Double', P: 'Split' };
 const ENABLED_CONTROL_SELECTOR = ['Deal', 'Shuffle', 'Enter count', 'Stand', 'No insurance']
   .map((label) => `[role="button"][aria-label="${label}"]:not([aria-disabled="true"])`)
   .join();
 const POLL_INTERVAL_MS = 25;
-
-const publishedChart: Record<'hard' | 'soft' | 'pairs', ChartRows> = strategy.charts.find(
-  ({ variant, decks, h17, das, surrender }) =>
-    variant === 'std52' && decks === 6 && !h17 && das && surrender === 'none',
-)!;
 
 export async function openTable(page: Page, game: TableGame) {
   await openWithStorage(page, buildStorageEntries(game), '/table');
@@ -51,12 +43,6 @@ export async function waitForControl(page: Page) {
   return labelHandle.jsonValue();
 }
 
-/** Sums the Hi-Lo tags of spoken card names, independently of the app's own counting. */
-export function sumTags(cardNames: string[]) {
-  const countMatches = (pattern: RegExp) => cardNames.filter((name) => pattern.test(name)).length;
-  return countMatches(/^[2-6] of/) - countMatches(/^(10|Jack|Queen|King|Ace) of/);
-}
-
 /** Returns the hand to play, for example "Hard 16 v 10" or "8,8 v A". */
 export async function readTurn(page: Page) {
   return (await page.getByText(/^Your turn: /).innerText()).replace('Your turn: ', '');
@@ -67,10 +53,10 @@ export async function findChartAction(page: Page, turn: string) {
   const [hand, upCard] = turn.split(' v ');
   const [prefix, value] = hand.split(/[ ,]/);
   const sections: Record<string, ChartRows> = {
-    Hard: publishedChart.hard,
-    Soft: publishedChart.soft,
+    Hard: SIX_DECK_CHART.hard,
+    Soft: SIX_DECK_CHART.soft,
   };
-  const row = sections[prefix]?.[value] ?? publishedChart.pairs[value === '10' ? 'T' : value];
+  const row = sections[prefix]?.[value] ?? SIX_DECK_CHART.pairs[value === '10' ? 'T' : value];
   const [code, fallbackCode] = row
     .split(' ')
     [upCard === 'A' ? 9 : Number(upCard) - 2].toUpperCase();

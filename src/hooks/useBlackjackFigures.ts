@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import type { StrategyChart } from '@/engine/blackjack/chart';
 import type { BlackjackEvaluation, BlackjackInput } from '@/engine/blackjack/evaluation';
 import type { BlackjackRules } from '@/engine/blackjack/rules';
+import type { Hand } from '@/engine/session/hand';
 import type { ChartRequest } from '@/services/strategyProvider';
 
 import { useCalculation, type Calculation } from './useCalculation';
@@ -19,6 +20,16 @@ export function useBlackjackEvaluation(
     async ({ signal }) =>
       input && blackjackEvaluator.evaluateHandInBackground(input, { signal, timeLimitMs }),
   ).result;
+}
+
+/** Evaluates a stored decision with no time limit. Null for insurance and an estimated hand. */
+export function useStoredHandEvaluation(
+  hand: Hand,
+  rules: BlackjackRules,
+): BlackjackEvaluation | null {
+  const { kind, situation, unseen, estimateReason } = hand;
+  const hasEvs = kind === 'decision' && estimateReason === null;
+  return useBlackjackEvaluation(hasEvs ? { rules, situation, unseen } : null, Infinity);
 }
 
 export function useStrategyChart(

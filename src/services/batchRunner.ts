@@ -1,5 +1,5 @@
 import type { Clock } from './clock';
-import { SLICE_DURATION_MS, yieldToUi, type TaskOptions } from './taskRunner';
+import { startSlice, yieldToUi, type TaskOptions } from './taskRunner';
 
 /** A batch cannot be interrupted, and decoding one session takes milliseconds on Hermes. */
 const BATCH_SIZE = 4;
@@ -14,12 +14,12 @@ export async function processInBatches<Item>(
   clock: Clock,
   { signal, onProgress }: TaskOptions,
 ): Promise<void> {
-  let deadlineMs = clock.getMonotonicMs() + SLICE_DURATION_MS;
+  let isSliceOver = startSlice(clock);
   for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
-    if (clock.getMonotonicMs() >= deadlineMs) {
+    if (isSliceOver()) {
       onProgress?.(startIndex / items.length);
       await yieldToUi();
-      deadlineMs = clock.getMonotonicMs() + SLICE_DURATION_MS;
+      isSliceOver = startSlice(clock);
     }
     if (signal?.aborted) throw new Error(`signal was aborted at startIndex ${startIndex}`);
     await processBatch(items.slice(startIndex, startIndex + BATCH_SIZE));

@@ -2,7 +2,7 @@ import type { Task } from '@/engine/tasks/task';
 
 import type { Clock } from './clock';
 
-export const SLICE_DURATION_MS = 12;
+const SLICE_DURATION_MS = 12;
 
 export interface TaskOptions {
   readonly signal?: AbortSignal;
@@ -15,6 +15,12 @@ export function yieldToUi(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
+/** Starts a time slice. The returned function says whether its time is used up. */
+export function startSlice(clock: Clock): () => boolean {
+  const deadlineMs = clock.getMonotonicMs() + SLICE_DURATION_MS;
+  return () => clock.getMonotonicMs() >= deadlineMs;
+}
+
 /** Runs `task` in time slices, the first after the current event. Rejects if `signal` aborts. */
 export async function runTaskInSlices<Result>(
   task: Task<Result>,
@@ -25,9 +31,9 @@ export async function runTaskInSlices<Result>(
     await yieldToUi();
     if (signal?.aborted) throw new Error('Task stopped because signal was aborted');
 
-    const deadlineMs = clock.getMonotonicMs() + SLICE_DURATION_MS;
+    const isSliceOver = startSlice(clock);
     let step = task.next();
-    while (!step.done && clock.getMonotonicMs() < deadlineMs) {
+    while (!step.done && !isSliceOver()) {
       step = task.next();
     }
     if (step.done) return step.value;

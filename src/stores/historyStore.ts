@@ -6,7 +6,7 @@ import { summarizeSession, type SessionSummary } from '@/engine/session/summary'
 import { formatQuantity } from '@/engine/text/numbers';
 import type { SessionRepository } from '@/persistence/sessionRepository';
 import type { Clock } from '@/services/clock';
-import { SLICE_DURATION_MS, yieldToUi } from '@/services/taskRunner';
+import { startSlice, yieldToUi } from '@/services/taskRunner';
 
 import { createSummaryIndex } from './summaryIndex';
 import type { ToastState } from './toastStore';
@@ -116,7 +116,7 @@ export function createHistoryStore(
       revision: 0,
 
       async loadSummaries(summaryCount, signal) {
-        let deadlineMs = clock.getMonotonicMs() + SLICE_DURATION_MS;
+        let isSliceOver = startSlice(clock);
         while (get().status !== 'complete' && !signal?.aborted) {
           if (get().status === 'partial' && get().summaries.length >= summaryCount) return;
           pageInProgress ??= readPage().finally(() => (pageInProgress = undefined));
@@ -131,9 +131,9 @@ export function createHistoryStore(
           if (isDone || index.isBatchFull()) {
             set({ summaries: index.flushSummaries(), status, loadedFraction });
           }
-          if (!isDone && clock.getMonotonicMs() >= deadlineMs) {
+          if (!isDone && isSliceOver()) {
             await yieldToUi();
-            deadlineMs = clock.getMonotonicMs() + SLICE_DURATION_MS;
+            isSliceOver = startSlice(clock);
           }
         }
       },

@@ -6,6 +6,7 @@ import { createBackup, type Backup } from '@/persistence/backup/createBackup';
 import type { FileProblem } from '@/persistence/backup/fileFormat';
 import { planImport, type ImportPlan } from '@/persistence/backup/importPlan';
 import { readImportFile } from '@/persistence/backup/readImportFile';
+import { ignoreConcurrentCalls } from '@/services/concurrency';
 import type { Services } from '@/services/services';
 import { yieldToUi, type TaskOptions } from '@/services/taskRunner';
 
@@ -44,8 +45,6 @@ export function createTransferStore(
   { files, clock }: Pick<Services, 'files' | 'clock'>,
 ): StoreApi<TransferState> {
   let runningAction: AbortController | null = null;
-  // Android throws if a second share sheet is requested while one is open.
-  let isSharing = false;
 
   return createStore<TransferState>((set, get) => {
     function showStep(step: TransferStep): void {
@@ -70,12 +69,9 @@ export function createTransferStore(
       runningAction = null;
     }
 
-    async function shareFile({ name, chunks }: BackupFile): Promise<void> {
-      if (isSharing) return;
-      isSharing = true;
-      await files.shareJsonFile(name, chunks).catch(() => showStep({ name: 'exportFailed' }));
-      isSharing = false;
-    }
+    const shareFile = ignoreConcurrentCalls(({ name, chunks }: BackupFile) =>
+      files.shareJsonFile(name, chunks).catch(() => showStep({ name: 'exportFailed' })),
+    );
 
     async function exportBackup(options: Required<TaskOptions>): Promise<void> {
       showStep({ name: 'working', activity: 'exporting' });

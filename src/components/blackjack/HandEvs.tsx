@@ -6,7 +6,7 @@ import type { BlackjackRules } from '@/engine/blackjack/rules';
 import { getInsuranceEv, type Hand } from '@/engine/session/hand';
 import { getTenDensity } from '@/engine/shoe/shoe';
 import { formatEv, formatPercent } from '@/engine/text/numbers';
-import { useBlackjackEvaluation } from '@/hooks/useBlackjackFigures';
+import { useStoredHandEvaluation } from '@/hooks/useBlackjackFigures';
 
 import { ActionEvList } from './ActionEvList';
 import { EstimateNotice } from './EstimateNotice';
@@ -18,9 +18,8 @@ interface HandEvsProps {
 
 /** The EV of each choice of a stored hand, on the shoe as it stood. */
 export function HandEvs({ hand, rules }: HandEvsProps): ReactNode {
-  const { situation, unseen, estimateReason } = hand;
-  const hasEvs = hand.kind === 'decision' && estimateReason === null;
-  const evaluation = useBlackjackEvaluation(hasEvs ? { rules, situation, unseen } : null, Infinity);
+  const { unseen, estimateReason } = hand;
+  const evaluation = useStoredHandEvaluation(hand, rules);
 
   if (hand.kind === 'insurance') {
     return (

@@ -5,7 +5,7 @@ import { keypadStyles } from '@/components/common/keypadStyles';
 import { FigureText } from '@/components/common/Typography';
 import { RANKS, type Rank } from '@/engine/cards/card';
 import { formatRank } from '@/engine/text/cardLabels';
-import { useIsTallWindow } from '@/hooks/useIsTallWindow';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 import { useKeyPress } from '@/hooks/useKeyPress';
 
 import { SupplyKey } from './SupplyKey';
@@ -43,7 +43,8 @@ const RankKey = memo(function RankKey({ rank, isExhausted, onPressRank }: RankKe
 });
 
 export function RankKeypad({ exhaustedRanks = [], onPressRank }: RankKeypadProps): ReactNode {
-  const isTall = useIsTallWindow();
+  const sizeClass = useWindowSizeClass();
+  const isTall = sizeClass === 'tall' || sizeClass === 'tablet';
   useKeyPress((key) => {
     const rank = findRankForKey(key);
     if (rank) onPressRank(rank);

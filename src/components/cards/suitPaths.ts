@@ -9,6 +9,6 @@ export const SUIT_PATHS: Readonly<Record<Suit, string>> = {
   c: 'M50 3a21 21 0 0 0-14 37 21 21 0 1 0 10 27c0 14-4 23-12 31h32c-8-8-12-17-12-31a21 21 0 1 0 10-27A21 21 0 0 0 50 3z',
 };
 
-export function getInkColor(suit: Suit | null): ColorName {
+export function getInkColor(suit: Suit): ColorName {
   return suit === 'h' || suit === 'd' ? 'cardRed' : 'cardBlack';
 }

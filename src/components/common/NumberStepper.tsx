@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { XStack } from 'tamagui';
 
+import { clampValue } from '@/engine/math/arithmetic';
+
 import { GlyphButton } from './GlyphButton';
 import { FigureText } from './Typography';
 
@@ -23,7 +25,7 @@ export function NumberStepper({
   function changeValue(delta: number): void {
     // Rounding removes the float error of decimal steps.
     const nextValue = Number((value + delta).toFixed(6));
-    onChange(Math.min(range.max, Math.max(range.min, nextValue)));
+    onChange(clampValue(nextValue, range.min, range.max));
   }
 
   return (

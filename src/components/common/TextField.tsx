@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { YStack } from 'tamagui';
 
@@ -9,22 +9,14 @@ import { palette } from '@/theme/palette';
 import { ErrorText } from './ErrorText';
 import { CaptionText } from './Typography';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
   readonly label: string;
   readonly hint?: string;
   /** Replaces `hint`. */
   readonly error?: string;
-  readonly ref?: Ref<TextInput>;
 }
 
-export function TextField({
-  label,
-  hint,
-  error,
-  onFocus,
-  onBlur,
-  ...props
-}: TextFieldProps): ReactNode {
+export function TextField({ label, hint, error, onBlur, ...props }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   return (
     <YStack gap="$xs">
@@ -36,10 +28,7 @@ export function TextField({
         selectionColor={palette.gold}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...props}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
+        onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);

@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 
-import { Button } from '@/components/common/Button';
 import { Hairline, Panel } from '@/components/common/Panel';
 import { Screen } from '@/components/common/Screen';
 import { PrimerBanner } from '@/components/primer/PrimerBanner';
+import { ProgressButton } from '@/components/progress/ProgressButton';
 import { listDrillRuns } from '@/engine/drills/drillRecords';
 import { useSessionSummaries } from '@/hooks/useSessionSummaries';
 
@@ -15,18 +14,7 @@ export function DrillListScreen(): ReactNode {
   const { summaries, status } = useSessionSummaries(Infinity);
 
   return (
-    <Screen
-      title="Drills"
-      isTab
-      actions={
-        <Button
-          label="Progress"
-          glyph="trending-up"
-          isCompact
-          onPress={() => router.navigate('/progress')}
-        />
-      }
-    >
+    <Screen title="Drills" isTab actions={<ProgressButton />}>
       <PrimerBanner />
       {COURSE_SECTIONS.map(({ heading, kinds }) => (
         <Panel key={heading} heading={heading}>

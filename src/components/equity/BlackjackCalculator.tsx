@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { RankKeypad } from '@/components/cards/RankKeypad';
 import { Button } from '@/components/common/Button';
+import { VisualizerTool } from '@/components/deck/VisualizerTool';
 import { clearHand, copySituation, type BlackjackTarget } from '@/engine/calculator/blackjackDraft';
 import { getLoggerSituation } from '@/engine/calculator/blackjackScenario';
 import { RANKS } from '@/engine/cards/card';
@@ -12,7 +13,6 @@ import { BlackjackHandInput } from './BlackjackHandInput';
 import { CalculatorLayout } from './CalculatorLayout';
 import { ShoeSourcePicker } from './ShoeSourcePicker';
 import { useBlackjackScenario } from './useBlackjackScenario';
-import { VisualizerTool } from './VisualizerTool';
 
 export function BlackjackCalculator(): ReactNode {
   const { draft, scenario, active, isSessionShoe, pressRank } = useBlackjackScenario();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { XStack } from 'tamagui';
 
+import { HandSlot } from '@/components/blackjack/HandSlot';
 import { FeltSurface } from '@/components/cards/FeltSurface';
-import { HandSlot } from '@/components/logger/HandSlots';
 import { getHandTotal } from '@/engine/blackjack/hand';
 import type { BlackjackDraft, BlackjackTarget } from '@/engine/calculator/blackjackDraft';
 import { describeHandTotal } from '@/engine/text/blackjackLabels';

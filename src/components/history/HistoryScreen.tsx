@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 
-import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { SwipeListRoot } from '@/components/motion/SwipeToDeleteRow';
+import { ProgressButton } from '@/components/progress/ProgressButton';
 import { getSessionRoute } from '@/components/sessions/sessionRoute';
 import { EMPTY_FILTER, isFilterSet, matchesFilter } from '@/engine/session/historyFilter';
 import { summarizeSession, type SessionSummary } from '@/engine/session/summary';
@@ -41,19 +40,7 @@ export function HistoryScreen(): ReactNode {
   }
 
   return (
-    <Screen
-      title="History"
-      isTab
-      isScrollable={false}
-      actions={
-        <Button
-          label="Progress"
-          glyph="trending-up"
-          isCompact
-          onPress={() => router.navigate('/progress')}
-        />
-      }
-    >
+    <Screen title="History" isTab isScrollable={false} actions={<ProgressButton />}>
       {(summaries.length > 0 || isFiltered) && (
         <HistoryFilters filter={filter} summaries={summaries} onChange={setFilter} />
       )}

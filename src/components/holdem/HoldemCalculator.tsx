@@ -1,8 +1,8 @@
 import { useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
+import { VisualizerTool } from '@/components/deck/VisualizerTool';
 import { CalculatorLayout } from '@/components/equity/CalculatorLayout';
-import { VisualizerTool } from '@/components/equity/VisualizerTool';
 import { clearDeal, findEntrySlot } from '@/engine/calculator/holdemDraft';
 import { getRemainingDeck, isEntryPending } from '@/engine/calculator/holdemInput';
 import { resolveMethod } from '@/engine/holdem/methods';

@@ -4,6 +4,7 @@ import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import { DeckCellIndex, DeckGrid, deckGridStyles } from '@/components/cards/DeckGrid';
 import { formatCardCode, type SuitedCard } from '@/engine/cards/card';
 import type { NextCardReport } from '@/engine/holdem/nextCards';
+import { clampValue } from '@/engine/math/arithmetic';
 import { describeCard } from '@/engine/text/cardLabels';
 import { formatChance } from '@/engine/text/numbers';
 import { FONT_FAMILY } from '@/theme/fonts';
@@ -30,7 +31,7 @@ function getTintStyle(equityChange: number): ViewStyle {
 /** Only a certain loss shows 0, and only a certain win shows 100. */
 function roundCellPercent(equity: number): number {
   const isCertain = equity === 0 || equity === 1;
-  return isCertain ? equity * 100 : Math.min(99, Math.max(1, Math.round(equity * 100)));
+  return isCertain ? equity * 100 : clampValue(Math.round(equity * 100), 1, 99);
 }
 
 export function NextCardHeatMap({

@@ -5,7 +5,7 @@ import { Button } from '@/components/common/Button';
 import { BodyText, CaptionText } from '@/components/common/Typography';
 import { SPANISH_COUNT_TEXT } from '@/engine/text/presetLabels';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useIsShortWindow } from '@/hooks/useIsTallWindow';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 
 import { HandSlots } from './HandSlots';
 import { getLoggerPrompt } from './loggerPrompt';
@@ -59,7 +59,7 @@ function FeltContent(): ReactNode {
 
 /** The hand or the latest cards, above a prompt for the next input. */
 export function LoggerFelt(): ReactNode {
-  const isShort = useIsShortWindow();
+  const isShort = useWindowSizeClass() === 'short';
   return (
     <FeltSurface flexGrow={1} padding={isShort ? '$xs' : '$sm'} gap="$xs">
       <FeltContent />

@@ -4,13 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { CardGraphic } from '@/components/cards/CardGraphic';
 import { TaggedCard } from '@/components/cards/CardRow';
 import type { Card } from '@/engine/cards/card';
-import { useIsShortWindow, useIsTabletWindow, useIsTallWindow } from '@/hooks/useIsTallWindow';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 import { SPACE } from '@/theme/metrics';
 
-const SHORT_LAYOUT = { cardCount: 6, cardWidth: 40 };
-const MEDIUM_LAYOUT = { cardCount: 5, cardWidth: 50 };
-const TALL_LAYOUT = { cardCount: 4, cardWidth: 72 };
-const TABLET_LAYOUT = { cardCount: 4, cardWidth: 116 };
+const LAYOUTS = {
+  short: { cardCount: 6, cardWidth: 40 },
+  medium: { cardCount: 5, cardWidth: 50 },
+  tall: { cardCount: 4, cardWidth: 72 },
+  tablet: { cardCount: 4, cardWidth: 116 },
+} as const;
 
 interface RecentCardsProps {
   readonly cardsSeen: readonly Card[];
@@ -22,9 +24,7 @@ interface RecentCardsProps {
 
 /** The latest cards, newest on the right. With none, a face-down card. */
 export function RecentCards({ cardsSeen, display, children }: RecentCardsProps): ReactNode {
-  const phoneLayout = useIsTallWindow() ? TALL_LAYOUT : MEDIUM_LAYOUT;
-  const regularLayout = useIsTabletWindow() ? TABLET_LAYOUT : phoneLayout;
-  const { cardCount, cardWidth } = useIsShortWindow() ? SHORT_LAYOUT : regularLayout;
+  const { cardCount, cardWidth } = LAYOUTS[useWindowSizeClass()];
   const cards = cardsSeen.slice(display === 'last' ? -1 : -cardCount);
   const firstIndex = cardsSeen.length - cards.length;
   const CardComponent = display === 'tagged' ? TaggedCard : CardGraphic;

@@ -4,12 +4,12 @@ import { View, XStack } from 'tamagui';
 import { CardGraphic } from '@/components/cards/CardGraphic';
 import { FeltSurface } from '@/components/cards/FeltSurface';
 import { parseCardCodes } from '@/engine/cards/card';
-import { useIsShortWindow } from '@/hooks/useIsTallWindow';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 
 const FAN_CARDS = parseCardCodes('5dKhAs');
 
 export function WelcomeCards(): ReactNode {
-  const diameter = useIsShortWindow() ? 140 : 200;
+  const diameter = useWindowSizeClass() === 'short' ? 140 : 200;
   return (
     <FeltSurface
       aria-hidden

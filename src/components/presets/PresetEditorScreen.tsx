@@ -32,7 +32,7 @@ function PresetEditor({ initialPreset, isNew }: PresetEditorProps): ReactNode {
   const [form, setForm] = useState(initialForm);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
-  const markSaved = useDiscardConfirmation(!shallow(form, initialForm));
+  const allowLeaving = useDiscardConfirmation(!shallow(form, initialForm));
 
   const { preset, errors } = parsePresetForm(form);
   // The house edge shows before the preset has a name.
@@ -45,7 +45,7 @@ function PresetEditor({ initialPreset, isNew }: PresetEditorProps): ReactNode {
       return;
     }
     savePresets([{ ...preset, updatedAt: new Date(clock.getEpochMs()).toISOString() }]);
-    markSaved();
+    allowLeaving();
     router.dismissTo('/presets');
   }
 

@@ -4,6 +4,7 @@ import { XStack, YStack } from 'tamagui';
 import { CaptionText, FigureText, StrongText } from '@/components/common/Typography';
 import type { Extent } from '@/components/graphs/graphGeometry';
 import { LineGraph, type AxisLabel } from '@/components/graphs/LineGraph';
+import { sumValues } from '@/engine/math/arithmetic';
 import type { TrendPoint } from '@/engine/progress/trends';
 import { formatQuantity } from '@/engine/text/numbers';
 import { formatDate } from '@/engine/text/time';
@@ -37,7 +38,7 @@ export function TrendGraph({
   formatTick,
 }: TrendGraphProps): ReactNode {
   const points = trend.map(({ value }, index) => ({ x: index, y: value, radius: POINT_RADIUS }));
-  const sessionCount = trend.reduce((sum, point) => sum + point.sessionCount, 0);
+  const sessionCount = sumValues(trend.map((point) => point.sessionCount));
   const latestText = formatValue(trend[trend.length - 1].value);
   const firstText = trend.length > 1 ? `, was ${formatValue(trend[0].value)}` : '';
 

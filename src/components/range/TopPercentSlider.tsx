@@ -7,6 +7,7 @@ import { FigureText } from '@/components/common/Typography';
 import { ShadedBar } from '@/components/equity/ShadedBar';
 import type { DeckVariant } from '@/engine/cards/deck';
 import { getRangePercent, getTopRange } from '@/engine/holdem/ranges/rangeSize';
+import { clampValue } from '@/engine/math/arithmetic';
 import { useFontScale } from '@/hooks/useFontScale';
 import { RADIUS, SIZE } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
@@ -50,7 +51,7 @@ export function TopPercentSlider({ range, variant, onEdit }: TopPercentSliderPro
     : Math.round(getRangePercent(range, variant));
 
   function selectTopHands(value: number, group?: symbol): void {
-    const nextPercent = Math.min(100, Math.max(0, Math.round(value)));
+    const nextPercent = clampValue(Math.round(value), 0, 100);
     setRequestedPercent(nextPercent);
     onEdit(() => getTopRange(nextPercent, variant), group);
   }

@@ -8,7 +8,7 @@ import type { BlackjackRules } from '@/engine/blackjack/rules';
 import { getInsuranceEv, type Choice, type Hand } from '@/engine/session/hand';
 import { CHOICE_LABELS } from '@/engine/text/blackjackLabels';
 import { formatEv } from '@/engine/text/numbers';
-import { useBlackjackEvaluation } from '@/hooks/useBlackjackFigures';
+import { useStoredHandEvaluation } from '@/hooks/useBlackjackFigures';
 import type { ColorName } from '@/theme/palette';
 
 interface HandEvStripProps {
@@ -26,8 +26,7 @@ interface ChoiceEv {
 /** Each choice's EV on the shoe as it stood. Its height does not change when the figures arrive. */
 export function HandEvStrip({ hand, rules }: HandEvStripProps): ReactNode {
   const { kind, situation, unseen, estimateReason } = hand;
-  const hasEvs = kind === 'decision' && estimateReason === null;
-  const evaluation = useBlackjackEvaluation(hasEvs ? { rules, situation, unseen } : null, Infinity);
+  const evaluation = useStoredHandEvaluation(hand, rules);
   if (estimateReason !== null) return <EstimateNotice reason={estimateReason} />;
 
   const actionEvs = evaluation?.kind === 'exact' ? evaluation.actionEvs : {};

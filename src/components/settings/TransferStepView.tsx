@@ -4,6 +4,7 @@ import { useStore, type StoreApi } from 'zustand';
 
 import { RunProgress } from '@/components/common/RunProgress';
 import { BodyText, CaptionText, FigureText } from '@/components/common/Typography';
+import { sumValues } from '@/engine/math/arithmetic';
 import { formatInteger, formatPercent, formatQuantity } from '@/engine/text/numbers';
 import { useServices } from '@/hooks/useServices';
 import { useActiveSession } from '@/hooks/useStores';
@@ -55,7 +56,7 @@ function ProgressView({
 
 function BackupView({ backup }: { readonly backup: Backup }): ReactNode {
   const { files, counts, unreadableCount } = backup;
-  const size = formatFileSize(files.reduce((sum, file) => sum + file.sizeBytes, 0));
+  const size = formatFileSize(sumValues(files.map((file) => file.sizeBytes)));
   return (
     <TransferReport
       glyph="archive"

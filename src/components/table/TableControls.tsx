@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
 
 import { ActionButtons } from '@/components/blackjack/ActionButtons';
+import { OfferButtons } from '@/components/blackjack/OfferButtons';
 import { Button } from '@/components/common/Button';
 import { ACTIONS } from '@/engine/blackjack/actions';
 import type { Choice } from '@/engine/session/hand';
 import { isChoiceRequest, type TableRequest } from '@/engine/table/tableRequest';
-import { CHOICE_LABELS } from '@/engine/text/blackjackLabels';
 import { useKeyPress } from '@/hooks/useKeyPress';
 
 const CONTINUE_BUTTONS = {
@@ -58,18 +57,5 @@ export function TableControls(props: TableControlsProps): ReactNode {
       />
     );
   }
-  return (
-    <XStack gap="$sm">
-      {request.choices.map((choice) => (
-        <Button
-          key={choice}
-          label={CHOICE_LABELS[choice]}
-          isCompact
-          isFlexible
-          disabled={!isEnabled}
-          onPress={() => onChoose(choice)}
-        />
-      ))}
-    </XStack>
-  );
+  return <OfferButtons choices={request.choices} disabled={!isEnabled} onChoose={onChoose} />;
 }

@@ -7,7 +7,7 @@ import { ChoiceTiles, listTileOptions } from '@/components/common/ChoiceTiles';
 import { Glyph } from '@/components/common/Glyph';
 import { ToolButton } from '@/components/common/ToolButton';
 import { CaptionText } from '@/components/common/Typography';
-import { DeckVisualizerSheet } from '@/components/deck/DeckVisualizerSheet';
+import { VisualizerTool } from '@/components/deck/VisualizerTool';
 import type { RulePreset } from '@/engine/presets/preset';
 import type { TrackedShoe } from '@/engine/session/sessionState';
 import type { DealingPace, TableConfig } from '@/engine/table/tableConfig';
@@ -29,15 +29,11 @@ interface TableToolsProps {
 export function TableTools(props: TableToolsProps): ReactNode {
   const { preset, config, shoe, canHint, canCheck, onHint, onCheck } = props;
   const updateSession = useActiveSession((state) => state.updateSession);
-  const [openSheet, setOpenSheet] = useState<'deck' | 'pace' | null>(null);
-
-  function closeSheet(): void {
-    setOpenSheet(null);
-  }
+  const [isPaceOpen, setIsPaceOpen] = useState(false);
 
   function changePace(pace: DealingPace): void {
     updateSession({ table: { ...config, pace } });
-    closeSheet();
+    setIsPaceOpen(false);
   }
 
   return (
@@ -45,7 +41,7 @@ export function TableTools(props: TableToolsProps): ReactNode {
       {config.helpLevel === 'guided' && (
         <>
           <ToolButton glyph="help-circle" label="Hint" disabled={!canHint} onPress={onHint} />
-          <ToolButton glyph="bar-chart-2" label="Deck" onPress={() => setOpenSheet('deck')} />
+          <VisualizerTool config={preset} shoe={shoe} isExactCards={false} />
         </>
       )}
       {config.helpLevel === 'exam' ? (
@@ -63,15 +59,8 @@ export function TableTools(props: TableToolsProps): ReactNode {
           />
         </>
       )}
-      <ToolButton glyph="fast-forward" label="Speed" onPress={() => setOpenSheet('pace')} />
-      <DeckVisualizerSheet
-        config={preset}
-        shoe={shoe}
-        isExactCards={false}
-        isOpen={openSheet === 'deck'}
-        onClose={closeSheet}
-      />
-      <BottomSheet title="Dealing speed" isOpen={openSheet === 'pace'} onClose={closeSheet}>
+      <ToolButton glyph="fast-forward" label="Speed" onPress={() => setIsPaceOpen(true)} />
+      <BottomSheet title="Dealing speed" isOpen={isPaceOpen} onClose={() => setIsPaceOpen(false)}>
         <ChoiceTiles
           label="Dealing speed"
           isLabelHidden

@@ -1,4 +1,5 @@
 import { CARD_ASPECT_RATIO } from '@/components/cards/CardGraphic';
+import { clampValue } from '@/engine/math/arithmetic';
 
 // These lengths are in card widths.
 /** The side of the top left square of a card that holds its rank and must stay uncovered. */
@@ -52,10 +53,6 @@ export interface LayoutOptions extends Size {
 
 /** The cards of a hand, relative to their bounding box. */
 interface Arrangement extends Size, Omit<HandLayout, 'frame'> {}
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 function getTagSize(cardWidth: number, availableWidth: number): Size {
   return {

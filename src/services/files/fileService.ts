@@ -10,7 +10,10 @@ export interface PickedFile {
 }
 
 export interface FileService {
-  /** Opens the share sheet, or starts a download on web. The content is `chunks`, concatenated. */
+  /**
+   * Opens the share sheet, or starts a download on web. The content is `chunks`, concatenated.
+   * Calls must not overlap: Android throws if a second share sheet is requested while one is open.
+   */
   shareJsonFile(fileName: string, chunks: readonly string[]): Promise<void>;
   /** Resolves to null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;

@@ -15,6 +15,7 @@ import {
   type GuessStreet,
 } from '@/engine/drills/equityGuess';
 import { roundSeatEquities } from '@/engine/holdem/rounding';
+import { FULL_BOARD_SIZE } from '@/engine/holdem/scenario';
 import { STANDARD_HOLDEM_PRESET } from '@/engine/presets/preset';
 import { useCalculation } from '@/hooks/useCalculation';
 import { useServices } from '@/hooks/useServices';
@@ -28,7 +29,6 @@ import { useStageSize } from '../run/useStageSize';
 import { NumberTiles } from '../SetupFields';
 import { GuessComparison } from './GuessComparison';
 
-const FULL_BOARD_SIZE = 5;
 /** The number pad, and the labels of the two rows of cards. */
 const RESERVED_HEIGHT = 364;
 

@@ -7,6 +7,7 @@ import { RankKeypad } from '@/components/cards/RankKeypad';
 import { Button } from '@/components/common/Button';
 import type { Card, Rank } from '@/engine/cards/card';
 import type { DrillAnswer } from '@/engine/drills/drillResult';
+import { clampValue } from '@/engine/math/arithmetic';
 import { useKeyPress } from '@/hooks/useKeyPress';
 import { SPACE } from '@/theme/metrics';
 
@@ -42,7 +43,7 @@ export function RecallEntry({
   const isEditable = !useRunControls().isPaused && answer === null;
   const { width, height } = useStageSize(RESERVED_HEIGHT);
   const fittedWidth = Math.min(width / cards.length - SPACE.xs, height / 2 / CARD_ASPECT_RATIO);
-  const cardWidth = Math.min(CARD_WIDTH_RANGE.max, Math.max(CARD_WIDTH_RANGE.min, fittedWidth));
+  const cardWidth = clampValue(fittedWidth, CARD_WIDTH_RANGE.min, CARD_WIDTH_RANGE.max);
 
   function enterRank(rank: Rank): void {
     setEntered((current) => [...current, { rank, suit: null }].slice(0, cards.length));

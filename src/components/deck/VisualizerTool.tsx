@@ -1,7 +1,8 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 
 import { ToolButton } from '@/components/common/ToolButton';
-import { DeckVisualizerSheet } from '@/components/deck/DeckVisualizerSheet';
+
+import { DeckVisualizerSheet } from './DeckVisualizerSheet';
 
 type VisualizerToolProps = Omit<ComponentProps<typeof DeckVisualizerSheet>, 'isOpen' | 'onClose'>;
 

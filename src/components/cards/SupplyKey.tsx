@@ -35,8 +35,8 @@ export function SupplyKey({
         aria-label={label}
         aria-disabled
         {...(Platform.OS !== 'web' && { accessible: true })}
-        flexGrow={1}
-        alignSelf="stretch"
+        position="absolute"
+        inset={0}
         alignItems="center"
         justifyContent="center"
       >

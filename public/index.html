@@ -36,5 +36,9 @@
   <body>
     <noscript>Cutcard needs JavaScript.</noscript>
     <div id="root" role="main"></div>
+    <script>
+      // The router sorts its routes with a collator. This loads it while the bundle downloads.
+      new Intl.Collator();
+    </script>
   </body>
 </html>

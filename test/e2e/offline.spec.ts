@@ -19,8 +19,17 @@ function recordRequestFaults(page: Page, baseURL?: string) {
   return faults;
 }
 
+/** Waits for the deferred bundle too, whose download a disconnection or navigation would abort. */
+async function loadWholeApp(page: Page, path: string) {
+  const [, response] = await Promise.all([
+    page.waitForEvent('requestfinished', (request) => request.url().includes('screenBundle')),
+    page.goto(path, { waitUntil: 'networkidle' }),
+  ]);
+  return response;
+}
+
 async function installAndDisconnect(page: Page) {
-  await page.goto('/', { waitUntil: 'networkidle' });
+  await loadWholeApp(page, '/');
   await page.evaluate(() => navigator.serviceWorker.ready);
   // The HTTP cache would hide a file that the service worker lacks.
   const session = await page.context().newCDPSession(page);
@@ -42,7 +51,7 @@ test('every route reloads with the network off', async ({ page, baseURL }) => {
   const requestFaults = recordRequestFaults(page, baseURL);
   await installAndDisconnect(page);
   for (const path of listRoutePaths({ sessionId: BLACKJACK_SESSION.id, kind: 'countdeck' })) {
-    const response = await page.goto(path, { waitUntil: 'networkidle' });
+    const response = await loadWholeApp(page, path);
     expect(response?.fromServiceWorker(), path).toBe(true);
     await expect(page.getByRole('heading').first(), path).toBeVisible();
     await expect(page.getByText(/Something went wrong|Page not found/), path).toHaveCount(0);
